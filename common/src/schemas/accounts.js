@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { LANGUAGES, LIMITS, ROLES } from '../limits.js';
+import { idSchema, instantSchema, typedText } from './basics.js';
+
+export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength).check(z.email());
+export const passwordSchema = z.string().min(1).max(LIMITS.passwordMaxLength);
+export const newPasswordSchema = passwordSchema.min(LIMITS.passwordMinLength);
+export const displayNameSchema = typedText(LIMITS.displayNameLength).min(1);
+
+/** A phone number as people write it, or empty for none. */
+export const phoneSchema = z
+  .string()
+  .trim()
+  .regex(/^(\(?\+?(?=(\D*\d){6})[\d ()./-]{6,24})?$/, 'Must be a phone number');
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  role: z.enum(ROLES),
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  language: z.enum(LANGUAGES),
+  createdAt: instantSchema,
+});
+
+/** With `role`, `displayName` and `language` too, a new email gets an account. */
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+  role: z.enum(ROLES).optional(),
+  displayName: displayNameSchema.optional(),
+  language: z.enum(LANGUAGES).optional(),
+});
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+
+export const profileChangeSchema = z
+  .object({
+    displayName: displayNameSchema,
+    phone: phoneSchema.nullable(),
+    language: z.enum(LANGUAGES),
+  })
+  .partial();
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  newPassword: newPasswordSchema,
+});

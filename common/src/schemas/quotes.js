@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { eurosSchema, idSchema, instantSchema, pointSchema } from './basics.js';
+import {
+  FARE_NOTICES,
+  SUPPLEMENTS,
+  breakdownSchema,
+  localTimeSchema,
+  nextTariffSchema,
+  tariffSchema,
+} from './fares.js';
+import { placeInputSchema, placeSchema } from './places.js';
+
+/** A quote has one of the two toll notices, always. */
+export const QUOTE_NOTICES = [
+  'tolls_may_apply',
+  'toll_road',
+  'estimated_leg',
+  'sample_map',
+  ...FARE_NOTICES,
+];
+
+export const passengersSchema = z.int().min(LIMITS.minPassengers).max(LIMITS.maxPassengers);
+
+export const quoteRequestSchema = z.object({
+  pickup: placeInputSchema,
+  destination: placeInputSchema,
+  passengers: passengersSchema.default(LIMITS.minPassengers),
+  /** Asks for a preview. Without an offset, it is wall-clock time in the pickup's area. */
+  at: z.iso.datetime({ offset: true, local: true }).optional(),
+});
+
+/** What a ride and an offer keep of their quote. */
+export const tripSchema = z.object({
+  pickup: placeSchema,
+  destination: placeSchema,
+  distanceKm: z.number(),
+  durationMin: z.number(),
+  /** Encoded polyline, precision 5, of the whole trip, estimated legs included. */
+  routePolyline: z.string(),
+  /** Straight stretches off the known roads: the polyline's first or last segment, to be drawn dashed. */
+  estimatedLegs: z.array(
+    z.object({
+      end: z.enum(['pickup', 'destination']),
+      metres: z.number(),
+      from: pointSchema,
+      to: pointSchema,
+    }),
+  ),
+  fareLow: eurosSchema,
+  fareHigh: eurosSchema,
+});
+
+export const quoteSchema = tripSchema.extend({
+  id: idSchema,
+  passengers: passengersSchema,
+  /** The main roads taken, in order. */
+  via: z.array(z.string()),
+  tariffId: z.string(),
+  tariff: tariffSchema,
+  supplements: z.array(z.enum(SUPPLEMENTS)),
+  breakdown: breakdownSchema,
+  nextTariff: nextTariffSchema.nullable(),
+  notices: z.array(z.enum(QUOTE_NOTICES)),
+  timezone: z.string(),
+  pickupAtLocal: localTimeSchema,
+  arrivalAtLocal: localTimeSchema,
+  /** A price for another time, which cannot be sent. */
+  preview: z.boolean(),
+  createdAt: instantSchema,
+  expiresAt: instantSchema,
+});
