@@ -13,7 +13,14 @@ export const TARIFF_NAMES = [
 ];
 
 /** Why a tariff other than the working day's applies. */
-export const DAY_REASONS = ['saturday', 'sunday', 'holiday', 'friday_night', 'holiday_eve'];
+export const DAY_REASONS = [
+  'saturday',
+  'sunday',
+  'holiday',
+  'friday_night',
+  'holiday_eve',
+  'special_day',
+];
 
 export const TARIFF_STANDINGS = ['official', 'secondary', 'derived', 'assumed'];
 export const SUPPLEMENTS = ['airport', 'group'];
