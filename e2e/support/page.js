@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { AxeBuilder } from '@axe-core/playwright';
+
+// Screens under the top one, and tabs that are not in front, stay in the document, hidden.
+const inFront = (locator) => locator.filter({ visible: true }).first();
+
+export const text = (page, words) => inFront(page.getByText(words));
+export const button = (page, name) => inFront(page.getByRole('button', { name }));
+export const field = (page, name) => inFront(page.getByRole('textbox', { name }));
+
+/** Waits until the words are on screen. */
+export const see = (page, words) => text(page, words).waitFor();
+export const seeNo = (page, words) => text(page, words).waitFor({ state: 'hidden' });
+export const tap = (page, name) => button(page, name).click();
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Fails on any breach of WCAG 2.1 AA that axe can find. */
+export async function assertAccessible(page) {
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter((animation) => animation.effect.getTiming().iterations !== Infinity)
+        .map((animation) => animation.finished),
+    ),
+  );
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+  const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  assert.deepEqual(found, []);
+}

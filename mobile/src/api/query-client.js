@@ -1,0 +1,16 @@
+import { QueryClient, onlineManager } from '@tanstack/react-query';
+import { useConnection } from '@/state/connection';
+import { onSessionEnd } from '@/state/session';
+
+// A failure is shown at once, with Retry: nothing is repeated or queued behind the user's back.
+const failAtOnce = { retry: false, networkMode: 'always' };
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { ...failAtOnce, refetchOnWindowFocus: false, refetchOnReconnect: true },
+    mutations: failAtOnce,
+  },
+});
+
+useConnection.subscribe(({ offline }) => onlineManager.setOnline(!offline));
+onSessionEnd(() => queryClient.clear());

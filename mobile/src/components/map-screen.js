@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '@/design/layout';
+import { colours, radius, shadow, space } from '@/design/tokens';
+import { isLargeText } from '@/design/typography';
+import { useBottomClearance } from '@/navigation/bottom-clearance';
+import { TripMap } from './map/trip-map';
+
+const LARGE_TEXT_MAP_SHARE = 0.3;
+
+/**
+ * A fixed map with a panel under it. `map` holds TripMap's props, `overlay` floats at the map's
+ * top, and `footer` is pinned. The map takes what the panel leaves, and at least `mapShare` of the
+ * height; with `steadyMap`, exactly that, so that it stays still while the panel's content changes.
+ */
+export function MapScreen({ map, overlay, footer, mapShare = 0.4, steadyMap, children }) {
+  const insets = useSafeAreaInsets();
+  const clearance = { paddingBottom: useBottomClearance() };
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const minHeight = `${100 * (isLargeText ? LARGE_TEXT_MAP_SHARE : mapShare)}%`;
+
+  return (
+    <View style={layout.fill}>
+      <View style={[!steadyMap && layout.fill, { minHeight }]}>
+        <TripMap {...map} covered={{ top: overlayHeight, bottom: radius.lg }} />
+        <View
+          onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
+          style={[styles.overlay, { paddingTop: insets.top + space.sm }]}
+        >
+          {overlay}
+        </View>
+      </View>
+      <View style={[styles.panel, steadyMap && layout.fill]}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && clearance]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.footer, clearance]}>{footer}</View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    marginTop: -radius.lg,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    borderTopWidth: 1,
+    borderColor: colours.hairlineBright,
+    backgroundColor: colours.surface,
+    boxShadow: shadow.sheet,
+    overflow: 'hidden',
+  },
+  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  footer: {
+    gap: space.xs,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderColor: colours.hairline,
+  },
+});

@@ -1,0 +1,113 @@
+import 'leaflet/dist/leaflet.css';
+import { divIcon, map as createMap, marker as createMarker, polyline, tileLayer } from 'leaflet';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { StyleSheet, View } from 'react-native';
+import { MARKER_SIZE, MapMarker } from './map-marker';
+import { useFit } from './use-fit';
+import { useFrame } from './use-frame';
+
+const MAP_OPTIONS = {
+  center: [38, -4],
+  zoom: 5,
+  minZoom: 4,
+  maxZoom: 19,
+  zoomSnap: 0.25,
+  zoomControl: false,
+  attributionControl: false,
+  trackResize: false,
+  // A zoom animation that ends after the map is removed throws.
+  zoomAnimation: false,
+};
+
+const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0, background: 'transparent' };
+
+const toPoint = ({ lat, lng }) => ({ lat, lng });
+
+export function MapCanvas({ label, tiles, lines, markers, bounds, padding, onPan }) {
+  const [map, setMap] = useState(null);
+  const [frame, onLayout] = useFrame();
+  const [fitted, setFitted] = useState(false);
+
+  const mount = useCallback((container) => {
+    const created = createMap(container, MAP_OPTIONS);
+    setMap(created);
+    return () => created.remove();
+  }, []);
+
+  useFit({ bounds, padding, frame: map && frame }, () => {
+    map.invalidateSize();
+    map.fitBounds(
+      [
+        [bounds.south, bounds.west],
+        [bounds.north, bounds.east],
+      ],
+      {
+        paddingTopLeft: [padding.left, padding.top],
+        paddingBottomRight: [padding.right, padding.bottom],
+        animate: false,
+      },
+    );
+    setFitted(true);
+  });
+
+  const reportPan = useEffectEvent(() => onPan?.(toPoint(map.getCenter().wrap())));
+  useEffect(() => {
+    map?.on('moveend', () => reportPan());
+  }, [map]);
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
+      <div ref={mount} role="group" aria-label={label} style={CONTAINER_STYLE} />
+      {fitted && (
+        <>
+          {tiles && <Tiles map={map} {...tiles} />}
+          {lines.map((line) => (
+            <Line key={line.id} map={map} {...line} />
+          ))}
+          {markers.map((marker) => (
+            <Marker key={marker.kind} map={map} {...marker} />
+          ))}
+        </>
+      )}
+    </View>
+  );
+}
+
+/** Adds a layer, and returns the effect clean-up that takes it away. */
+function show(layer, map) {
+  layer.addTo(map);
+  return () => void layer.remove();
+}
+
+function Tiles({ map, urlTemplate, maxZoom }) {
+  useEffect(
+    () =>
+      show(tileLayer(urlTemplate, { maxNativeZoom: maxZoom, maxZoom: MAP_OPTIONS.maxZoom }), map),
+    [map, urlTemplate, maxZoom],
+  );
+  return null;
+}
+
+function Line({ map, id, points, colour, width, dash }) {
+  useEffect(() => {
+    const style = { color: colour, weight: width, dashArray: dash?.join(' ') };
+    return show(polyline(points, { ...style, className: `route-${id}`, interactive: false }), map);
+  }, [map, id, points, colour, width, dash]);
+  return null;
+}
+
+function Marker({ map, kind, point: { lat, lng }, label, onMove }) {
+  const [content] = useState(() => document.createElement('div'));
+  const draggable = Boolean(onMove);
+  const reportMove = useEffectEvent((position) => onMove(toPoint(position.wrap())));
+
+  useEffect(() => {
+    const icon = divIcon({ html: content, className: '', iconSize: [MARKER_SIZE, MARKER_SIZE] });
+    const marker = createMarker([lat, lng], { icon, draggable, keyboard: false, title: label });
+    marker.on('dragend', () => reportMove(marker.getLatLng()));
+    return show(marker, map);
+  }, [map, content, lat, lng, draggable, label]);
+
+  return createPortal(<MapMarker kind={kind} />, content);
+}

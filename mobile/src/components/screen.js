@@ -1,0 +1,68 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '@/design/layout';
+import { gradients, space } from '@/design/tokens';
+import { useBottomClearance } from '@/navigation/bottom-clearance';
+import { BackButton } from './back-button';
+import { Brand } from './brand';
+import { Heading, Text } from './text';
+
+/**
+ * The frame of every screen without a map. With `back` the title sits beside a back button;
+ * otherwise under the brand. `action` goes opposite, and `footer` is pinned above the keyboard.
+ * Pass `scroll={false}` when the content is a list that scrolls itself.
+ */
+export function Screen({ title, subtitle, back, action, footer, scroll = true, children }) {
+  const insets = useSafeAreaInsets();
+  const clearance = { paddingBottom: useBottomClearance() };
+  const heading = (
+    <View style={back && layout.fill}>
+      <Heading level={1} variant={back ? 'title' : 'display'}>
+        {title}
+      </Heading>
+      {!!subtitle && (
+        <Text variant={back ? 'caption' : 'body'} tone="soft">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+  const topBar = (
+    <View style={[layout.row, styles.topBar, back && styles.gutters]}>
+      {back ? <BackButton /> : <Brand />}
+      {back && heading}
+      {action}
+    </View>
+  );
+  const content = (
+    <>
+      {!back && topBar}
+      {!back && heading}
+      {children}
+    </>
+  );
+  const contentStyle = [layout.stack, styles.gutters, !footer && clearance];
+
+  return (
+    <LinearGradient colors={gradients.page} style={[layout.fill, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        {back && topBar}
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+            {content}
+          </ScrollView>
+        ) : (
+          <View style={[layout.fill, contentStyle]}>{content}</View>
+        )}
+        {footer && <View style={[styles.footer, styles.gutters, clearance]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  topBar: { justifyContent: 'space-between', paddingVertical: space.sm },
+  gutters: { paddingHorizontal: space.gutter },
+  footer: { gap: space.xs, paddingTop: space.sm },
+});

@@ -1,0 +1,26 @@
+import { DarkTheme } from 'expo-router';
+import { MD3DarkTheme, configureFonts } from 'react-native-paper';
+import { colours } from './tokens';
+import { typography } from './typography';
+
+export const paperTheme = {
+  ...MD3DarkTheme,
+  fonts: configureFonts({ config: { fontFamily: typography.body.style.fontFamily } }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colours.accent,
+    onPrimary: colours.page,
+    background: colours.page,
+    surface: colours.surface,
+    onSurface: colours.text,
+    onSurfaceVariant: colours.muted,
+    outline: colours.fieldOutline,
+    outlineVariant: colours.hairline,
+    error: colours.danger,
+  },
+};
+
+export const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colours.page, primary: colours.accent },
+};

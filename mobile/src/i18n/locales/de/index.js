@@ -1,0 +1,9 @@
+export { default as account } from './account.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as driver } from './driver.json';
+export { default as errors } from './errors.json';
+export { default as history } from './history.json';
+export { default as places } from './places.json';
+export { default as quote } from './quote.json';
+export { default as rides } from './rides.json';

@@ -1,0 +1,4 @@
+/** Mounted for as long as a user is signed in. */
+export function LiveUpdates() {
+  return null;
+}
