@@ -12,18 +12,13 @@ async function loadMigrations() {
 
 /** Applies pending migrations, all or none, while other processes that start at the same time wait. */
 export async function migrate(db) {
-  const provider = { getMigrations: loadMigrations };
-  const run = async (executor) => {
-    const { error } = await new Migrator({ db: executor, provider }).migrateToLatest();
-    if (/previously executed migration .* is missing/.test(error?.message)) {
-      throw new Refusal(
-        'unavailable',
-        'This database was written by a newer release. Upgrade to open it.',
-      );
-    }
-    if (error) throw error;
-  };
-  // Kysely wraps and locks PostgreSQL's migrations itself, but not SQLite's.
-  if (db.getExecutor().adapter.supportsTransactionalDdl) await run(db);
-  else await db.transaction().execute(run);
+  const migrator = new Migrator({ db, provider: { getMigrations: loadMigrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    throw new Refusal(
+      'unavailable',
+      'This database was written by a newer release. Upgrade to open it.',
+    );
+  }
+  if (error) throw error;
 }
