@@ -1,0 +1,64 @@
+import { NONE } from '../arcs.js';
+import { groupBy } from '../group-by.js';
+import { contract } from '../hierarchy/contract.js';
+import { writeRoadFile } from '../road-files.js';
+import { costArcs } from './arc-costs.js';
+import { encodeArcLines } from './arc-lines.js';
+import { findBannedPaths } from './banned-paths.js';
+import { RoadGraph } from './road-graph.js';
+import { buildSearchGraph } from './search-graph.js';
+import { indexSegments } from './segment-index.js';
+import { cutIntoSegments } from './segments.js';
+import { findStoppableSegments } from './stoppable-segments.js';
+import { surveySurroundings } from './surroundings.js';
+
+/** Writes the road files into `dir`, and returns counts of what they hold. */
+export function buildRoads(collected, context) {
+  const { searchGraph, arcWeight, counts } = writeRoads(collected, context);
+  const { rank, hierarchy } = contract(searchGraph, arcWeight.length);
+  writeRoadFile(context.dir, 'hierarchy', hierarchy);
+  writeRoadFile(context.dir, 'ends', describeTripEnds(searchGraph, arcWeight, rank));
+  return { ...counts, shortcuts: hierarchy.halves.length / 2 };
+}
+
+/** Everything but the hierarchy. Its working data can be freed before contraction needs the room. */
+function writeRoads(collected, { locations, municipalities, dir }) {
+  const { ways, profiles, labels, towns } = collected;
+  const segments = cutIntoSegments(collected, locations);
+  const graph = new RoadGraph(segments, collected);
+  const costs = costArcs(graph, surveySurroundings(graph, towns));
+  const bannedPaths = findBannedPaths(graph, segments, collected);
+  const searchGraph = buildSearchGraph(graph, costs, bannedPaths);
+
+  const { shapes, profile, metres } = graph;
+  const snapData = { ...shapes, profile, profiles, index: indexSegments(graph) };
+  writeRoadFile(dir, 'segments', {
+    ...snapData,
+    isStoppable: findStoppableSegments(graph, searchGraph, snapData, municipalities),
+    metres,
+    arcSeconds: costs.seconds,
+    label: segments.way.map((way) => ways.label.get(way)),
+    labels,
+  });
+  writeRoadFile(dir, 'lines', encodeArcLines(graph));
+
+  const counts = {
+    junctions: graph.junctionCount,
+    segments: graph.segmentCount,
+    bannedTurns: bannedPaths.length,
+    junctionCopies: searchGraph.vertexCount - graph.junctionCount,
+  };
+  return { searchGraph, arcWeight: costs.weight, counts };
+}
+
+/** Where a trip that starts or ends part-way along an arc joins the hierarchy. */
+function describeTripEnds({ arc, tail, weight, arrivalVertex }, arcWeight, rank) {
+  const { start, members: edges } = groupBy(arc, arcWeight.length);
+  return {
+    arcWeight,
+    arrivalVertex: arrivalVertex.map((vertex) => (vertex === NONE ? NONE : rank[vertex])),
+    entryStart: start,
+    entryVertex: edges.map((edge) => rank[tail[edge]]),
+    entryWeight: edges.map((edge) => weight[edge] - arcWeight[arc[edge]]),
+  };
+}

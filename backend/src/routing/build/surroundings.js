@@ -1,0 +1,90 @@
+import { METRES_PER_DEGREE, boxAround, metresBetween } from '@taxi-request/common';
+import Flatbush from 'flatbush';
+import { firstPointOf, lastPointOf, positionOf } from '../shapes.js';
+
+const STREET_CLASSES = ['residential', 'living_street'];
+const CELL_DEGREES = 300 / METRES_PER_DEGREE;
+const CELLS_PER_ROW = 2 ** 18;
+// Street length in a block of three by three cells (about 0.65 km²) at which it is all town.
+const BUILT_UP_STREET_METRES = 5000;
+
+const SMALLEST_TOWN = 5000;
+const BIG_CITY = 1_000_000;
+const PEOPLE_PER_SQUARE_KM = 4000;
+
+/** `{ lat, lng, population }` for a node that marks a town large enough to have traffic, else null. */
+export function townOf({ lat, lng, tags }) {
+  if (tags.place !== 'city' && tags.place !== 'town') return null;
+  const population = Number(tags.population?.replace(/[.,\s]/g, ''));
+  return population >= SMALLEST_TOWN ? { lat, lng, population } : null;
+}
+
+/** Gives a function from a segment to `{ builtUp, cityTraffic }`, each from 0 to 1. */
+export function surveySurroundings(graph, towns) {
+  const middleOf = (segment) => {
+    const first = positionOf(graph.shapes, firstPointOf(graph.shapes, segment));
+    const last = positionOf(graph.shapes, lastPointOf(graph.shapes, segment));
+    return { lat: (first.lat + last.lat) / 2, lng: (first.lng + last.lng) / 2 };
+  };
+  const streetDensityAt = surveyStreets(graph, middleOf);
+  const townsAt = surveyTowns(towns);
+
+  return (segment) => {
+    const middle = middleOf(segment);
+    const { nearness, cityTraffic } = townsAt(middle);
+    return { builtUp: Math.max(streetDensityAt(middle), nearness), cityTraffic };
+  };
+}
+
+const cellOf = ({ lat, lng }) =>
+  Math.floor(lat / CELL_DEGREES) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES);
+
+function surveyStreets(graph, middleOf) {
+  const metresInCell = new Map();
+  for (let segment = 0; segment < graph.segmentCount; segment++) {
+    if (!STREET_CLASSES.includes(graph.profileOf(segment).className)) continue;
+    const cell = cellOf(middleOf(segment));
+    metresInCell.set(cell, (metresInCell.get(cell) ?? 0) + graph.metres[segment]);
+  }
+
+  const metresInBlock = new Map();
+  for (const [cell, metres] of metresInCell) {
+    for (const row of [cell - CELLS_PER_ROW, cell, cell + CELLS_PER_ROW]) {
+      for (const block of [row - 1, row, row + 1]) {
+        metresInBlock.set(block, (metresInBlock.get(block) ?? 0) + metres);
+      }
+    }
+  }
+  return (point) => Math.min(1, (metresInBlock.get(cellOf(point)) ?? 0) / BUILT_UP_STREET_METRES);
+}
+
+/** A town is a disc that holds its people. Its effect is full inside, and gone at twice the radius. */
+function surveyTowns(towns) {
+  if (towns.length === 0) return () => ({ nearness: 0, cityTraffic: 0 });
+  const discs = towns.map((town) => ({
+    centre: town,
+    radius: 1000 * Math.sqrt(town.population / PEOPLE_PER_SQUARE_KM / Math.PI),
+    size: Math.min(
+      1,
+      Math.log(town.population / SMALLEST_TOWN) / Math.log(BIG_CITY / SMALLEST_TOWN),
+    ),
+  }));
+  const index = new Flatbush(discs.length);
+  for (const { centre, radius } of discs) {
+    const { west, south, east, north } = boxAround(centre, 2 * radius);
+    index.add(west, south, east, north);
+  }
+  index.finish();
+
+  return (point) => {
+    let nearness = 0;
+    let cityTraffic = 0;
+    for (const found of index.search(point.lng, point.lat, point.lng, point.lat)) {
+      const { centre, radius, size } = discs[found];
+      const effect = Math.min(1, 2 - metresBetween(point, centre) / radius);
+      nearness = Math.max(nearness, effect);
+      cityTraffic = Math.max(cityTraffic, effect * size);
+    }
+    return { nearness, cityTraffic };
+  };
+}

@@ -1,0 +1,121 @@
+import { NONE } from '../arcs.js';
+import { EDGE_SIZE, PATH, WEIGHT } from './edge-lists.js';
+import { Frontier, UNREACHED } from './frontier.js';
+
+/** One half of the search: upwards from the sources (side 0), or from the targets (side 1). */
+class Climb extends Frontier {
+  constructor({ bounds, edges }, side) {
+    const vertexCount = (bounds.length - 1) / 2;
+    super(vertexCount);
+    this.bounds = bounds;
+    this.edges = edges;
+    this.side = side;
+    /** For each vertex reached, the vertex before it and the path from there; or NONE and the end's index. */
+    this.trail = new Int32Array(2 * vertexCount);
+  }
+
+  begin(ends) {
+    this.clear();
+    ends.forEach(({ vertex, weight }, index) => this.#step(NONE, index, vertex, weight));
+  }
+
+  /** Settles the next vertex and returns it. */
+  advance() {
+    const { bounds, edges } = this;
+    const weight = this.lightest;
+    const vertex = this.queue.pop();
+    if (weight > this.weight[vertex] || this.#isStalled(vertex, weight)) return vertex;
+    const list = 2 * vertex + this.side;
+    for (let edge = bounds[list]; edge < bounds[list + 1]; edge += EDGE_SIZE) {
+      this.#step(vertex, edges[edge + PATH], edges[edge], weight + edges[edge + WEIGHT]);
+    }
+    return vertex;
+  }
+
+  /** The paths from `vertex` back down to an end, and that end's index. */
+  descend(vertex) {
+    const paths = [];
+    for (; this.trail[2 * vertex] !== NONE; vertex = this.trail[2 * vertex]) {
+      paths.push(this.trail[2 * vertex + 1]);
+    }
+    return { paths, end: this.trail[2 * vertex + 1] };
+  }
+
+  #step(from, path, to, weight) {
+    if (!this.reach(to, weight)) return;
+    this.trail[2 * to] = from;
+    this.trail[2 * to + 1] = path;
+  }
+
+  /** A vertex that is lighter to reach by coming down from above is on no lightest route upwards. */
+  #isStalled(vertex, weight) {
+    const { bounds, edges } = this;
+    const list = 2 * vertex + 1 - this.side;
+    for (let edge = bounds[list]; edge < bounds[list + 1]; edge += EDGE_SIZE) {
+      if (this.weight[edges[edge]] + edges[edge + WEIGHT] < weight) return true;
+    }
+    return false;
+  }
+}
+
+/** Finds lightest paths in what `contract` built. */
+export class HierarchySearch {
+  #forward;
+  #backward;
+  #halves;
+  #arcCount;
+
+  constructor(hierarchy) {
+    this.#forward = new Climb(hierarchy, 0);
+    this.#backward = new Climb(hierarchy, 1);
+    this.#halves = hierarchy.halves;
+    this.#arcCount = hierarchy.arcCount;
+  }
+
+  /**
+   * The lightest path from any source to any target, each `{ vertex, weight }`, as
+   * `{ source, target, weight, arcs }`; or null if there is none lighter than `limit`.
+   */
+  find(sources, targets, limit = UNREACHED) {
+    const forward = this.#forward;
+    const backward = this.#backward;
+    forward.begin(sources);
+    backward.begin(targets);
+
+    let best = limit;
+    let summit = NONE;
+    for (;;) {
+      const climb = forward.lightest <= backward.lightest ? forward : backward;
+      if (climb.lightest >= best) break;
+      const vertex = climb.advance();
+      const weight = forward.weight[vertex] + backward.weight[vertex];
+      if (weight < best) {
+        best = weight;
+        summit = vertex;
+      }
+    }
+    if (summit === NONE) return null;
+
+    const up = forward.descend(summit);
+    const down = backward.descend(summit);
+    const arcs = this.#unpack(down.paths.reverse().concat(up.paths));
+    return { source: sources[up.end], target: targets[down.end], weight: best, arcs };
+  }
+
+  /** The arcs of a stack of paths, whose top is driven first. */
+  #unpack(stack) {
+    const halves = this.#halves;
+    const arcCount = this.#arcCount;
+    const arcs = [];
+    while (stack.length > 0) {
+      let path = stack.pop();
+      while (path >= arcCount) {
+        const first = 2 * (path - arcCount);
+        stack.push(halves[first + 1]);
+        path = halves[first];
+      }
+      arcs.push(path);
+    }
+    return arcs;
+  }
+}

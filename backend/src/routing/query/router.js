@@ -1,0 +1,65 @@
+import { Refusal } from '../../refusal.js';
+import { readRoadFile } from '../road-files.js';
+import { ESTIMATED_LEG_KMH, GETTING_UNDER_WAY_SECONDS, secondsAt } from '../rules/journey-time.js';
+import { MAX_SNAP_METRES, WALKING_METRES } from '../rules/kerbside.js';
+import { LineWriter } from './line-writer.js';
+import { measurePath } from './measure-path.js';
+import { PathFinder } from './path-finder.js';
+import { Snapper } from './snapper.js';
+
+/** Opens the road files in `dir`. Both methods are synchronous, and take `{ lat, lng }` points. */
+export function openRouter(dir) {
+  const roads = readRoadFile(dir, 'segments');
+  const snapper = new Snapper(roads);
+  const pathFinder = new PathFinder(readRoadFile(dir, 'ends'), readRoadFile(dir, 'hierarchy'));
+  const lineWriter = new LineWriter(roads, readRoadFile(dir, 'lines'));
+
+  function measureTrip(path, from, to) {
+    const estimatedLegs = findEstimatedLegs(path, from, to);
+    const legMetres = estimatedLegs.reduce((sum, leg) => sum + leg.metres, 0);
+    const { metres, seconds, usesToll, via } = measurePath(roads, path);
+    return {
+      distanceMetres: metres + legMetres,
+      durationSeconds:
+        GETTING_UNDER_WAY_SECONDS + seconds + secondsAt(ESTIMATED_LEG_KMH, legMetres),
+      usesToll,
+      via,
+      estimatedLegs,
+    };
+  }
+
+  function stopsNear(point, end) {
+    const stops = snapper.snap(point);
+    if (stops.length > 0) return stops;
+    const km = MAX_SNAP_METRES / 1000;
+    throw new Refusal('no_map_data', `The map has no road within ${km} km of the ${end}.`);
+  }
+
+  return {
+    /** `{ distanceMetres, durationSeconds, polyline, usesToll, via, estimatedLegs }`, or a Refusal. */
+    route(from, to) {
+      const path = pathFinder.find(stopsNear(from, 'pickup'), stopsNear(to, 'destination'));
+      if (!path) throw new Refusal('no_route', 'No road leads from the pickup to the destination.');
+      const trip = measureTrip(path, from, to);
+      const hasLeg = (end) => trip.estimatedLegs.some((leg) => leg.end === end);
+      const before = hasLeg('pickup') ? [from] : [];
+      const after = hasLeg('destination') ? [to] : [];
+      trip.polyline = lineWriter.write(path, before, after);
+      return trip;
+    },
+
+    /** The `durationSeconds` that `route` would give, or null where it would refuse. */
+    secondsBetween(from, to) {
+      const path = pathFinder.find(snapper.snap(from), snapper.snap(to));
+      return path && measureTrip(path, from, to).durationSeconds;
+    },
+  };
+}
+
+function findEstimatedLegs({ start, end }, from, to) {
+  const bare = ({ lat, lng }) => ({ lat, lng });
+  return [
+    { end: 'pickup', metres: start.stop.metresAway, from: bare(from), to: start.stop.position },
+    { end: 'destination', metres: end.stop.metresAway, from: end.stop.position, to: bare(to) },
+  ].filter((leg) => leg.metres > WALKING_METRES);
+}

@@ -1,0 +1,60 @@
+import { ACCESS, admitsVehicles, allowsDirection, taggedAccess } from './access.js';
+import { MAIN_ROAD_RANK, ROAD_CLASSES } from './road-classes.js';
+import { speedLimit } from './speed-limits.js';
+
+const UNPAVED = new Set(
+  'unpaved compacted fine_gravel gravel pebblestone ground dirt earth grass sand mud rock'.split(
+    ' ',
+  ),
+);
+const IMPASSABLE = ['very_horrible', 'impassable'];
+const CLOSED_SERVICES = ['emergency_access', 'slipway', 'bus'];
+const YARD_SERVICES = ['parking_aisle', 'driveway', 'drive-through'];
+
+const classNameOf = (tags) => tags.highway?.replace('_link', '');
+const isSet = (value) => value !== undefined && value !== 'no';
+
+function accessGoing(direction, tags, roadClass) {
+  if (!allowsDirection(tags, direction)) return ACCESS.closed;
+  const isReserved = roadClass.access === ACCESS.closed || CLOSED_SERVICES.includes(tags.service);
+  if (isReserved) return admitsVehicles(tags) ? taggedAccess(tags, direction) : ACCESS.closed;
+  return Math.max(roadClass.access, taggedAccess(tags, direction) ?? ACCESS.public);
+}
+
+/**
+ * All that routing needs of a way's tags, or null if a taxi cannot drive it.
+ * `access` and `limitKmh` are pairs: forward, then backward.
+ */
+export function roadProfile(tags) {
+  const className = classNameOf(tags);
+  if (!Object.hasOwn(ROAD_CLASSES, className)) return null;
+  if (tags.area === 'yes' || tags.route === 'ferry') return null;
+  if (tags.impassable === 'yes' || IMPASSABLE.includes(tags.smoothness)) return null;
+
+  const directions = ['forward', 'backward'];
+  const access = directions.map((direction) =>
+    accessGoing(direction, tags, ROAD_CLASSES[className]),
+  );
+  if (Math.min(...access) === ACCESS.closed) return null;
+  const isOneWay = access.includes(ACCESS.closed);
+
+  return {
+    className,
+    access,
+    limitKmh: directions.map((direction) => speedLimit(tags, direction, isOneWay)),
+    isLink: className !== tags.highway,
+    isMotorRoad: className === 'motorway' || tags.motorroad === 'yes',
+    isRoundabout: tags.junction === 'roundabout' || tags.junction === 'circular',
+    isYard: YARD_SERVICES.includes(tags.service),
+    isUnpaved: UNPAVED.has(tags.surface),
+    isTunnel: isSet(tags.tunnel) && tags.tunnel !== 'building_passage',
+    isBridge: isSet(tags.bridge),
+    isToll: isSet(tags['toll:motorcar'] ?? tags.toll),
+  };
+}
+
+/** What a passenger would call a main road: its number, else its name. Other roads give ''. */
+export function mainRoadLabel(tags) {
+  if (ROAD_CLASSES[classNameOf(tags)].rank < MAIN_ROAD_RANK) return '';
+  return (tags.ref?.split(';')[0] ?? tags.name ?? '').trim();
+}
