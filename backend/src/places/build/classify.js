@@ -1,0 +1,92 @@
+import { CATEGORY } from '../categories.js';
+
+const ANY = '*';
+
+// For each key, the category of each value. The first key that gives one wins; null is "no place".
+// prettier-ignore
+const RULES = Object.entries({
+  place: {
+    city: 'city', town: 'town', village: 'village', hamlet: 'hamlet', borough: 'suburb',
+    suburb: 'suburb', quarter: 'neighbourhood', neighbourhood: 'neighbourhood', square: 'square',
+    locality: 'locality', isolated_dwelling: 'locality', farm: 'locality',
+  },
+  aeroway: { aerodrome: 'airport', terminal: 'terminal', heliport: 'venue', [ANY]: null },
+  tourism: {
+    hotel: 'hotel', resort: 'hotel', motel: 'hotel', hostel: 'hotel', guest_house: 'hotel',
+    apartment: 'hotel', chalet: 'hotel', camp_site: 'campsite', caravan_site: 'campsite',
+    museum: 'museum', gallery: 'museum', theme_park: 'attraction', zoo: 'attraction',
+    aquarium: 'attraction', viewpoint: 'viewpoint',
+  },
+  natural: { beach: 'beach' },
+  railway: { station: 'railway', halt: 'railway', tram_stop: 'metro' },
+  harbour: { yes: 'port' },
+  historic: { castle: 'castle', fort: 'castle' },
+  leisure: {
+    marina: 'port', resort: 'hotel', beach_resort: 'beach', golf_course: 'golf', stadium: 'stadium',
+    water_park: 'attraction', park: 'park', garden: 'park', nature_reserve: 'park',
+  },
+  amenity: {
+    bus_station: 'busStation', ferry_terminal: 'port', hospital: 'hospital', marketplace: 'market',
+    university: 'university', theatre: 'theatre', conference_centre: 'theatre',
+    exhibition_centre: 'theatre', place_of_worship: 'church', monastery: 'church',
+    restaurant: 'restaurant', bar: 'restaurant', pub: 'restaurant', cafe: 'restaurant',
+    fast_food: 'restaurant', nightclub: 'restaurant', pharmacy: 'pharmacy',
+    atm: null, bench: null, bicycle_parking: null, bicycle_rental: null, drinking_water: null,
+    parking_entrance: null, post_box: null, recycling: null, telephone: null, toilets: null,
+    vending_machine: null, waste_basket: null,
+  },
+  shop: { mall: 'mall', department_store: 'mall', supermarket: 'supermarket' },
+  landuse: { residential: 'locality', port: 'port', harbour: 'port' },
+  building: { hotel: 'hotel', cathedral: 'church', church: 'church', train_station: 'railway' },
+  highway: { bus_stop: 'busStop', services: 'venue' },
+}).map(([key, values]) => [key, new Map(Object.entries(values))]);
+
+const LANDMARKS = {
+  natural: ['peak', 'volcano', 'cape', 'cave_entrance', 'arch', 'dune'],
+  man_made: ['lighthouse', 'tower', 'pier', 'observatory', 'windmill'],
+  tourism: ['artwork', 'picnic_site'],
+};
+const VENUE_KEYS = ['amenity', 'shop', 'leisure', 'office', 'healthcare', 'craft', 'building'];
+const VENUE_LAND = ['industrial', 'commercial', 'retail', 'cemetery'];
+
+const NOT_STREETS = ['proposed', 'construction', 'platform', 'corridor', 'bus_stop', 'services'];
+
+/** Whether a way is a street that its name can be given for. */
+export const isStreet = (tags) => Boolean(tags.highway) && !NOT_STREETS.includes(tags.highway);
+
+/** The category of a named element, or null when nobody would take a taxi to it. */
+export function categoryOf(tags) {
+  const name = categoryNameOf(tags);
+  if (name === 'airport' && !tags.iata) return CATEGORY.venue;
+  if (name === 'railway' && ['subway', 'light_rail'].includes(tags.station)) return CATEGORY.metro;
+  const category = CATEGORY[name] ?? null;
+  const isAttraction =
+    tags.tourism === 'attraction' && !(category?.importance >= CATEGORY.attraction.importance);
+  return isAttraction ? CATEGORY.attraction : category;
+}
+
+function categoryNameOf(tags) {
+  if (tags.type === 'route' || tags.boundary === 'administrative') {
+    // A district is often mapped only as its boundary; a town always has a node at its centre.
+    return ['suburb', 'quarter', 'neighbourhood'].includes(tags.place) ? 'neighbourhood' : null;
+  }
+  for (const [key, categories] of RULES) {
+    if (tags[key] === undefined) continue;
+    if (categories.has(tags[key])) return categories.get(tags[key]);
+    if (categories.has(ANY)) return categories.get(ANY);
+  }
+  if (tags.highway === 'pedestrian') return 'square';
+  const isLandmark = Object.entries(LANDMARKS).some(([key, values]) => values.includes(tags[key]));
+  if (isLandmark || tags.historic) return 'landmark';
+  return VENUE_KEYS.some((key) => tags[key]) || VENUE_LAND.includes(tags.landuse) ? 'venue' : null;
+}
+
+/** 0–10. Beyond its category, a place counts by its people and by how widely it is written about. */
+export function importanceOf(tags, category, nameCount) {
+  const fame = (tags.wikidata || tags.wikipedia ? 0.8 : 0) + Math.min(1.2, 0.4 * (nameCount - 1));
+  if (category.family !== 'settlement') return category.importance + fame;
+  const people = Number.parseInt(tags.population?.replace(/[., ]/g, '')) || 0;
+  const byPeople = people > 0 ? Math.min(9, 1.35 * Math.log10(people)) : 0;
+  const size = category.kind === 'town' ? byPeople : Math.min(byPeople, category.importance + 0.4);
+  return Math.max(category.importance, size) + fame / 4;
+}

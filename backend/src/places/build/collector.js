@@ -1,0 +1,90 @@
+import { osmRef } from '../osm-ref.js';
+import { categoryOf, importanceOf, isStreet } from './classify.js';
+import { cleanName, namesOf, translationsOf } from './names.js';
+import { Shapes, spread } from './shapes.js';
+import { StreetPieces } from './street-pieces.js';
+import { writePlaces } from './write-places.js';
+
+const NODES_FOR_A_PLACE = 12;
+const NODES_FOR_A_HOUSE = 2;
+const AREA_RELATIONS = ['multipolygon', 'boundary', 'site', 'building'];
+const OUTLINE_ROLES = ['outer', 'outline', 'perimeter', ''];
+
+// Gazetteers round their positions, so a twin from any other source is the better one to keep.
+const ROUGH_SOURCE = /geonames|wikidata/i;
+
+/** The scan's collector of named places, streets and house numbers. */
+export function createPlaceCollector() {
+  const shapes = new Shapes();
+  const pieces = new StreetPieces();
+  const places = [];
+  const relationsByOutline = new Map();
+
+  /** Keeps an element as a place, a house, or both. `addShape(nodeCount)` records where it is. */
+  function collect(ref, tags, addShape) {
+    const names = namesOf(tags);
+    const category = names.length > 0 ? categoryOf(tags) : null;
+    const street = cleanName(tags['addr:street'] ?? tags['addr:place']);
+    if (!category && !street) return;
+
+    const shape = addShape(category ? NODES_FOR_A_PLACE : NODES_FOR_A_HOUSE);
+    const number = cleanName(tags['addr:housenumber']);
+    if (street) pieces.addHouse({ ref, shape, street, number });
+    if (!category) return;
+    places.push({
+      ref,
+      shape,
+      category,
+      names,
+      translations: translationsOf(tags),
+      importance: importanceOf(tags, category, names.length),
+      streetAddress: street && number ? `${street} ${number}` : street,
+      isRough: ROUGH_SOURCE.test(tags.source ?? ''),
+      lat: NaN,
+      lng: NaN,
+      municipality: 0,
+      zone: 0,
+    });
+  }
+
+  return {
+    relation({ id, tags, members }) {
+      if (!AREA_RELATIONS.includes(tags.type)) return;
+      const outline = members.filter(
+        ({ type, role }) => type === 'way' && OUTLINE_ROLES.includes(role),
+      );
+      if (!(tags['addr:street'] || (tags.name && categoryOf(tags)))) return;
+      // Whichever way of its outline comes first stands for it: the extract may have cut off the rest.
+      const relation = { ref: osmRef('relation', id), tags, isPlaced: false };
+      for (const { ref } of outline) {
+        relationsByOutline.set(ref, [...(relationsByOutline.get(ref) ?? []), relation]);
+      }
+    },
+
+    way({ id, tags, refs }, wanted) {
+      const addWay = (nodes) => {
+        wanted.add(nodes);
+        return shapes.addWay(nodes);
+      };
+      const addOutline = (nodeCount) => addWay(spread(refs, nodeCount));
+      for (const relation of relationsByOutline.get(id) ?? []) {
+        if (!relation.isPlaced) collect(relation.ref, relation.tags, addOutline);
+        relation.isPlaced = true;
+      }
+      const ref = osmRef('way', id);
+      if (!isStreet(tags)) return collect(ref, tags, addOutline);
+      const names = namesOf(tags);
+      if (names.length > 0) pieces.addWay({ ref, shape: addWay(refs), names, tags });
+    },
+
+    node(node) {
+      collect(osmRef('node', node.id), node.tags, () => shapes.addNode(node));
+    },
+
+    finish({ locations, municipalities, dir }) {
+      relationsByOutline.clear();
+      const pointsOf = (shape) => shapes.pointsOf(shape, locations);
+      return writePlaces({ places, pieces, pointsOf, municipalities, dir });
+    },
+  };
+}

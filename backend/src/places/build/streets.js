@@ -1,0 +1,86 @@
+import { metresBetween, METRES_PER_DEGREE } from '@taxi-request/common';
+import { CATEGORY } from '../categories.js';
+import { groupBy } from '../lists.js';
+import { meaningOf } from '../text/vocabulary.js';
+import { toWords } from '../text/words.js';
+import { centreOf } from './shapes.js';
+
+// Pieces in touching cells are one street; farther apart, they are namesakes in two villages.
+const CELL_DEGREES = 700 / METRES_PER_DEGREE;
+const CELLS_PER_ROW = 2 ** 17;
+const NEIGHBOURS = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((col) => row * CELLS_PER_ROW + col));
+
+const MAX_NAMES = 8;
+const VOTES_OF_A_WAY = 20;
+
+/** Puts one municipality's ways and houses together. Gives places, with the `pieces` of each. */
+export function assembleStreets(pieces) {
+  const spellings = groupBy(pieces, ({ names }) => names[0]);
+  const namesakes = groupBy(spellings, ([name]) => meaningOf(toWords(name)).join(' ') || name);
+  return [...namesakes.values()]
+    .flatMap((group) => splitByDistance(group.flatMap(([, spelt]) => spelt)))
+    .map(toStreet);
+}
+
+const cellOf = ({ lat, lng }) =>
+  Math.floor(lat / CELL_DEGREES) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES);
+
+function splitByDistance(pieces) {
+  const parents = new Map();
+  const rootOf = (cell) => {
+    while (parents.get(cell) !== cell) {
+      parents.set(cell, parents.get(parents.get(cell)));
+      cell = parents.get(cell);
+    }
+    return cell;
+  };
+  const join = (a, b) => parents.set(rootOf(a), rootOf(b));
+
+  for (const { points } of pieces) {
+    const first = cellOf(points[0]);
+    for (const cell of points.map(cellOf)) {
+      if (!parents.has(cell)) parents.set(cell, cell);
+      if (cell !== first) join(cell, first);
+    }
+  }
+  for (const cell of parents.keys()) {
+    for (const step of NEIGHBOURS) if (parents.has(cell + step)) join(cell + step, cell);
+  }
+  return [...groupBy(pieces, ({ points }) => rootOf(cellOf(points[0]))).values()];
+}
+
+function toStreet(pieces) {
+  const ways = pieces.filter(({ isWay }) => isWay);
+  const backbone = ways.length > 0 ? ways : pieces;
+  const prominence = backbone.reduce((sum, piece) => sum + piece.prominence, 0) / backbone.length;
+  const size = Math.min(1.2, 0.5 * Math.log10(pieces.length));
+  return {
+    // The lowest id is the oldest element, and so the likeliest to be in the next extract too.
+    ref: backbone.reduce((lowest, { ref }) => Math.min(lowest, ref), Infinity),
+    category: CATEGORY.street,
+    names: namesByUse(pieces),
+    importance: CATEGORY.street.importance + prominence + size,
+    ...middleOf(backbone.flatMap(({ points }) => points)),
+    pieces,
+  };
+}
+
+/** The spelling on the street's own ways first, then the one that most houses use. */
+function namesByUse(pieces) {
+  const votes = new Map();
+  for (const { names, isWay } of pieces) {
+    names.forEach((name, at) => {
+      const weight = at > 0 ? 0 : isWay ? VOTES_OF_A_WAY : 1;
+      votes.set(name, (votes.get(name) ?? 0) + weight);
+    });
+  }
+  const [label, ...others] = [...votes.keys()].sort((a, b) => votes.get(b) - votes.get(a));
+  return [label[0].toUpperCase() + label.slice(1), ...others].slice(0, MAX_NAMES);
+}
+
+/** The point of the street nearest its centre, which for a bent street lies off it. */
+function middleOf(points) {
+  const centre = centreOf(points);
+  const distances = points.map((point) => metresBetween(point, centre));
+  return points[distances.indexOf(distances.reduce((a, b) => Math.min(a, b)))];
+}

@@ -1,0 +1,70 @@
+/**
+ * What a place can be. `kind` is what the API shows. `importance` (0–10) is where its rank starts.
+ * `words` describe it whatever its name, so that "hotel" finds a hotel called "Bella Colina".
+ * Two places of one name and `family` are the same place when they lie within `mergeMetres`.
+ * A settlement's name also locates whatever lies within `reachMetres` of it.
+ */
+const settlement = (kind, importance, reachMetres) => ({
+  kind,
+  importance,
+  words: 'ciudad centro barrio',
+  family: 'settlement',
+  mergeMetres: 3000,
+  reachMetres,
+});
+const spot = (kind, importance, words, mergeMetres, family = kind) => ({
+  kind,
+  importance,
+  words,
+  family,
+  mergeMetres,
+});
+
+const BY_NAME = {
+  city: settlement('town', 6, 8000),
+  town: settlement('town', 5, 4500),
+  village: settlement('town', 3.6, 3000),
+  hamlet: settlement('town', 2.6, 1800),
+  suburb: settlement('district', 3.6, 2000),
+  neighbourhood: settlement('district', 2.8, 1000),
+  locality: settlement('district', 1, 0),
+  street: spot('street', 1.8, '', 0),
+  square: spot('street', 2.6, 'plaza', 300, 'street'),
+  airport: spot('airport', 6, 'aeropuerto terminal internacional', 300),
+  terminal: spot('airport', 5, 'aeropuerto terminal', 300),
+  hotel: spot('hotel', 3, 'hotel apartamentos aparthotel hostal resort suites bungalows spa', 1500),
+  campsite: spot('hotel', 2.4, 'camping', 1000, 'campsite'),
+  beach: spot('beach', 3, 'playa cala', 1500),
+  attraction: spot('sight', 2.8, '', 500),
+  museum: spot('sight', 2.8, 'museo', 500),
+  castle: spot('sight', 2.8, 'castillo', 500),
+  church: spot('sight', 1.8, 'iglesia', 300),
+  park: spot('sight', 2, 'parque jardin', 500),
+  viewpoint: spot('sight', 1.8, 'mirador', 500),
+  landmark: spot('sight', 1.2, '', 300),
+  railway: spot('station', 3.2, 'estacion tren', 600),
+  metro: spot('station', 2, 'metro estacion', 400),
+  busStation: spot('station', 3.2, 'autobuses estacion terminal', 400, 'busStation'),
+  busStop: spot('station', 0, '', 300, 'busStop'),
+  port: spot('port', 3, 'puerto marina muelle ferry cruceros terminal', 1000),
+  hospital: spot('venue', 2.8, 'hospital', 500, 'sight'),
+  mall: spot('venue', 2.8, 'comercial centro', 500, 'sight'),
+  golf: spot('venue', 2.6, 'golf club', 1500),
+  stadium: spot('venue', 2.6, 'estadio', 500, 'sight'),
+  theatre: spot('venue', 2.2, 'teatro', 300, 'sight'),
+  market: spot('venue', 2.2, 'mercado', 300, 'sight'),
+  university: spot('venue', 2.2, 'universidad', 500, 'sight'),
+  restaurant: spot('venue', 1, 'restaurante bar cafe club', 100),
+  supermarket: spot('venue', 1, 'supermercado', 100),
+  pharmacy: spot('venue', 0.6, 'farmacia', 100),
+  venue: spot('venue', 0.6, '', 100),
+};
+
+/** A built index stores each place's position in this list. */
+export const CATEGORIES = Object.entries(BY_NAME).map(([name, category], id) => ({
+  id,
+  name,
+  ...category,
+}));
+
+export const CATEGORY = Object.fromEntries(CATEGORIES.map((category) => [category.name, category]));

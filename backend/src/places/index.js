@@ -1,0 +1,19 @@
+import { join } from 'node:path';
+import { readArrayFile } from '../map/array-file.js';
+import { createDescriber, PLACES_FILE } from './place-table.js';
+import { createReverse } from './reverse.js';
+import { createSearch } from './search/search.js';
+
+export { airportAt, airportPlace } from './airports.js';
+export { createPlaceCollector } from './build/collector.js';
+
+/** Loads a built place index. `search` and `reverse` are synchronous, and read only memory. */
+export function openPlaces(dir, { municipalities }) {
+  const { arrays: index } = readArrayFile(join(dir, PLACES_FILE));
+  const describe = createDescriber(index, municipalities);
+  return {
+    search: createSearch(index, { describe, municipalities }),
+    reverse: createReverse(index, { describe, municipalities }),
+    close() {},
+  };
+}

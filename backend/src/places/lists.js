@@ -1,0 +1,59 @@
+import { GrowableArray } from '../map/growable-array.js';
+
+/** Packs many short lists into two typed arrays: list `i` is `values[starts[i]..starts[i + 1]]`. */
+export class ListPacker {
+  starts = new GrowableArray(Uint32Array);
+
+  constructor(Type) {
+    this.values = new GrowableArray(Type);
+    this.starts.push(0);
+  }
+
+  /** Returns the list's number. */
+  add(list) {
+    this.values.pushAll(list);
+    this.starts.push(this.values.length);
+    return this.starts.length - 2;
+  }
+
+  toArrays() {
+    return [this.starts.toArray(), this.values.toArray()];
+  }
+}
+
+/** Packs lists whose values come in any order. `forEachPair(add)` runs twice, calling `add(list, value)`. */
+export function packPairs(listCount, forEachPair) {
+  const starts = new Uint32Array(listCount + 1);
+  forEachPair((list) => starts[list + 1]++);
+  for (let list = 0; list < listCount; list++) starts[list + 1] += starts[list];
+  const values = new Uint32Array(starts[listCount]);
+  const next = starts.slice();
+  forEachPair((list, value) => (values[next[list]++] = value));
+  return [starts, values];
+}
+
+/** Numbers distinct keys in the order that they are first seen. */
+export class Numbering {
+  #numbers = new Map();
+  values = [];
+
+  numberOf(key, value = key) {
+    let number = this.#numbers.get(key);
+    if (number === undefined) {
+      number = this.values.push(value) - 1;
+      this.#numbers.set(key, number);
+    }
+    return number;
+  }
+}
+
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -1,0 +1,80 @@
+import { LANGUAGES } from '@taxi-request/common';
+import { CATEGORIES } from './categories.js';
+import { ListPacker } from './lists.js';
+import { formatMunicipalityCode } from './municipality-code.js';
+import { formatOsmRef } from './osm-ref.js';
+import { regionNames } from './regions.js';
+import { formatHouse } from './text/house-number.js';
+import { fold } from './text/words.js';
+
+export const PLACES_FILE = 'places.bin';
+
+// No name holds a control character.
+const SEPARATOR = '\t';
+
+/** What is shown of each place, as UTF-8 that is decoded only for the few places of a result. */
+export function packPlaceTexts(places) {
+  const packer = new ListPacker(Uint8Array);
+  for (const { names, streetAddress, settlement, translations } of places) {
+    const translated = LANGUAGES.map((language) => translations?.[language]);
+    const fields = [names[0], streetAddress, settlement, ...translated];
+    packer.add(Buffer.from(fields.join(SEPARATOR).trimEnd()));
+  }
+  const [textStarts, texts] = packer.toArrays();
+  return { textStarts, texts };
+}
+
+export const positionOf = ({ latE7, lngE7 }, id) => ({
+  lat: latE7[id] / 1e7,
+  lng: lngE7[id] / 1e7,
+});
+
+export const townName = (municipality, language) =>
+  municipality.names?.[language] ?? municipality.name;
+
+/** Joins the parts of an address, less those that repeat an earlier one. */
+export function addressLine(parts) {
+  const given = parts.filter(Boolean);
+  const folded = given.map(fold);
+  return given.filter((_, at) => folded.indexOf(folded[at]) === at).join(', ');
+}
+
+/** Gives `describe(id, { language, house })`, which writes out a place, or a house of a street. */
+export function createDescriber(index, municipalities) {
+  const { texts, textStarts } = index;
+  const bytes = Buffer.from(texts.buffer, texts.byteOffset, texts.length);
+
+  return (id, { language, house }) => {
+    const [name, streetAddress, settlement, ...translated] = bytes
+      .toString('utf8', textStarts[id], textStarts[id + 1])
+      .split(SEPARATOR);
+    const { kind } = CATEGORIES[index.categories[id]];
+    const municipality = municipalities.get(formatMunicipalityCode(index.municipalities[id]));
+    const { lat, lng } = house ?? positionOf(index, id);
+    const number = house?.isSameNumber ? formatHouse(house.code) : '';
+    const inLanguage = (wanted) => translated[LANGUAGES.indexOf(wanted)] || name;
+    const label = number ? `${name} ${number}` : inLanguage(language);
+
+    // The line is for the driver, so it is in Spanish, and has the local name of a translated place.
+    const town = townName(municipality, 'es');
+    const isSeat = [municipality.name, town].includes(settlement);
+    const where = [isSeat ? town : settlement, town];
+    const region = regionNames({ lat, lng }, municipality.code)[0];
+    const parts = {
+      town: [inLanguage('es'), town, region],
+      district: [name, town, region],
+      street: [label, ...where],
+    }[kind] ?? [label === name ? '' : name, streetAddress, ...where];
+
+    return {
+      label,
+      address: addressLine(parts),
+      lat,
+      lng,
+      placeId: `osm:${formatOsmRef(index.refs[id])}${number && `:${number}`}`,
+      isAirport: kind === 'airport',
+      kind: number ? 'address' : kind,
+      town: townName(municipality, language),
+    };
+  };
+}

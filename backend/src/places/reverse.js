@@ -1,0 +1,119 @@
+import { boxAround, METRES_PER_DEGREE, metresPerDegreeLng } from '@taxi-request/common';
+import Flatbush from 'flatbush';
+import { airportAt, airportPlace } from './airports.js';
+import { LINE_BREAK } from './build/street-geometry.js';
+import { CATEGORIES } from './categories.js';
+import { forEachHouse } from './houses.js';
+import { addressLine, positionOf, townName } from './place-table.js';
+
+/**
+ * How far from a pin each kind of place can be and still name it (`within`), and the metres added
+ * to its distance when they compete: a door says more than its street, and a hotel more than a door.
+ */
+const CLAIMS = {
+  hotel: { within: 60, handicap: 0 },
+  station: { within: 60, handicap: 15 },
+  sight: { within: 40, handicap: 20 },
+  address: { within: 50, handicap: 20 },
+  venue: { within: 20, handicap: 35 },
+  street: { within: 150, handicap: 45 },
+  beach: { within: 150, handicap: 45 },
+  port: { within: 150, handicap: 45 },
+};
+const SEARCH_METRES = Math.max(...Object.values(CLAIMS).map(({ within }) => within));
+
+/** Calls `visit(fromLat, fromLng, toLat, toLng)` for each straight stretch of a street. */
+function forEachSegment({ geometries, lineStarts, lines }, place, visit) {
+  const geometry = geometries[place];
+  for (let at = lineStarts[geometry]; at + 2 < lineStarts[geometry + 1]; at += 2) {
+    if (lines[at] === LINE_BREAK || lines[at + 2] === LINE_BREAK) continue;
+    visit(lines[at] / 1e7, lines[at + 1] / 1e7, lines[at + 2] / 1e7, lines[at + 3] / 1e7);
+  }
+}
+
+/** The bytes of a spatial index of each place's extent, with its houses and lines. */
+export function buildExtents(index) {
+  const count = index.latE7.length;
+  if (count === 0) return new Uint8Array();
+  const extents = new Flatbush(count, 16, Float32Array);
+  for (let id = 0; id < count; id++) {
+    let { lat: south, lng: west } = positionOf(index, id);
+    let [north, east] = [south, west];
+    const include = (lat, lng) => {
+      south = Math.min(south, lat);
+      west = Math.min(west, lng);
+      north = Math.max(north, lat);
+      east = Math.max(east, lng);
+    };
+    forEachHouse(index, id, (_, lat, lng) => include(lat, lng));
+    forEachSegment(index, id, (fromLat, fromLng, toLat, toLng) => {
+      include(fromLat, fromLng);
+      include(toLat, toLng);
+    });
+    extents.add(west, south, east, north);
+  }
+  extents.finish();
+  return new Uint8Array(extents.data);
+}
+
+/** Gives `reverse(point, { records, language })`, which names a position without moving it. */
+export function createReverse(index, { describe, municipalities }) {
+  const extents = index.extents.length > 0 ? Flatbush.from(index.extents.buffer) : null;
+
+  function strongestClaim(point) {
+    const { south, west, north, east } = boxAround(point, SEARCH_METRES);
+    const metresTo = distancesFrom(point);
+    let best = { rank: Infinity };
+    const claim = (kind, metres, id, house) => {
+      if (!(metres <= CLAIMS[kind]?.within)) return;
+      const rank = metres + CLAIMS[kind].handicap;
+      if (rank < best.rank) best = { rank, id, house };
+    };
+    for (const id of extents?.search(west, south, east, north) ?? []) {
+      const { lat, lng } = positionOf(index, id);
+      const { kind, name } = CATEGORIES[index.categories[id]];
+      claim(name === 'busStop' ? 'venue' : kind, metresTo(lat, lng), id);
+      forEachSegment(index, id, (...ends) => claim('street', metresTo(...ends), id));
+      forEachHouse(index, id, (code, lat, lng) =>
+        claim('address', metresTo(lat, lng), id, { code, lat, lng, isSameNumber: true }),
+      );
+    }
+    return best.rank < Infinity ? best : null;
+  }
+
+  function barePin(point, language) {
+    const municipality = municipalities.at(point);
+    const coordinates = `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
+    return {
+      label: null,
+      address: addressLine([coordinates, municipality && townName(municipality, 'es')]),
+      isAirport: false,
+      kind: 'pin',
+      town: municipality ? townName(municipality, language) : null,
+    };
+  }
+
+  return ({ lat, lng }, { records, language }) => {
+    const point = { lat, lng };
+    const airport = airportAt(records.airports, point);
+    if (airport) return { ...airportPlace(airport, language), ...point };
+    const claim = strongestClaim(point);
+    const place = claim
+      ? describe(claim.id, { language, house: claim.house })
+      : barePin(point, language);
+    return { ...place, ...point, placeId: null };
+  };
+}
+
+/** Gives the metres from a point to another, or to a segment, on a flat map: they are all close. */
+function distancesFrom(point) {
+  const metresPerLng = metresPerDegreeLng(point.lat);
+  return (fromLat, fromLng, toLat = fromLat, toLng = fromLng) => {
+    const x = (fromLng - point.lng) * metresPerLng;
+    const y = (fromLat - point.lat) * METRES_PER_DEGREE;
+    const dx = (toLng - fromLng) * metresPerLng;
+    const dy = (toLat - fromLat) * METRES_PER_DEGREE;
+    const along = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
+    return Math.hypot(x + along * dx, y + along * dy);
+  };
+}

@@ -1,0 +1,70 @@
+import { synonymsOf, VOCABULARY } from '../text/vocabulary.js';
+import { findPrefix, findWord } from '../word-index/trie.js';
+import { findTypos } from '../word-index/typos.js';
+import { READING } from './costs.js';
+
+const LETTERS_FOR = { translation: 3, abbreviation: 3, oneTypo: 4, typoInPrefix: 5, twoTypos: 7 };
+
+const single = (id, cost) => ({ from: id, to: id + 1, cost });
+
+/**
+ * Gives `readWord(words, at)`: every word of an index that a typed word may stand for, as
+ * `{ from, to, cost }` ranges of word numbers. The last word of a query may be unfinished.
+ */
+export function createWordReader(index) {
+  const vocabulary = VOCABULARY.map((word) => ({
+    id: findWord(index, word),
+    synonyms: synonymsOf(word).map((synonym) => findWord(index, synonym)),
+  })).sort((a, b) => a.id - b.id);
+
+  /** "Flugh" and "flughafn" mean "aeropuerto" too, by way of "flughafen". */
+  function translations({ from, to, cost }) {
+    const found = [];
+    for (const { id, synonyms } of vocabulary) {
+      if (id >= to) break;
+      if (id >= from) found.push(...synonyms.map((word) => single(word, cost + READING.synonym)));
+    }
+    return found;
+  }
+
+  return (words, at) => {
+    const text = words[at];
+    const isLast = at === words.length - 1;
+    const id = findWord(index, text);
+    const exact = id ? [single(id, READING.exact)] : [];
+    const guesses = /^\d/.test(text) ? [] : guessesAt(index, text, { isLast, isKnown: id > 0 });
+    const translated = text.length >= LETTERS_FOR.translation ? [...exact, ...guesses] : exact;
+    return [...exact, ...guesses, ...translated.flatMap(translations), ...joins(index, words, at)];
+  };
+}
+
+function guessesAt(index, text, { isLast, isKnown }) {
+  const { length } = text;
+  const guesses = [];
+  const longer = findPrefix(index, text);
+  if (longer && isLast) {
+    guesses.push({ ...longer, cost: READING.prefix[length] ?? READING.prefix.at(-1) });
+  } else if (longer && !isKnown && length >= LETTERS_FOR.abbreviation) {
+    guesses.push({ ...longer, cost: READING.abbreviation });
+  }
+  if (length < LETTERS_FOR.oneTypo) return guesses;
+
+  const typos = findTypos(index, text, {
+    maxEdits: length >= LETTERS_FOR.twoTypos && !isKnown ? 2 : 1,
+    asPrefix: isLast && !longer && length >= LETTERS_FOR.typoInPrefix,
+  });
+  for (const { from, to, edits, isWhole } of typos) {
+    const doubt = (isKnown ? READING.typoOfKnownWord : 0) + (isWhole ? 0 : READING.typoInPrefix);
+    guesses.push({ from, to, cost: READING.typo[edits] + doubt });
+  }
+  return guesses;
+}
+
+/** "Bel air" for "Belair": both typed words stand for the one. */
+function joins(index, words, at) {
+  return [words.slice(Math.max(0, at - 1), at + 1), words.slice(at, at + 2)]
+    .filter((pair) => pair.length === 2)
+    .map((pair) => findWord(index, pair.join('')))
+    .filter(Boolean)
+    .map((id) => ({ ...single(id, READING.joined), isJoined: true }));
+}

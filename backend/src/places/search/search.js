@@ -1,0 +1,42 @@
+import { airportPlace } from '../airports.js';
+import { createBias } from './bias.js';
+import { createFinder } from './finder.js';
+import { Hits } from './hits.js';
+import { MAX_QUERY_WORDS, parseQuery } from './parse-query.js';
+import { prepareRecords } from './reference-places.js';
+
+const DEFAULT_LIMIT = 8;
+
+// Some hits turn out to read the same as a better one, and are dropped.
+const SPARE_HITS = 4;
+
+/** Gives `search(text, { records, near, language, limit })`: places, best first. */
+export function createSearch(mapIndex, { describe, municipalities }) {
+  const findOnMap = createFinder(mapIndex);
+  const preparedRecords = new WeakMap();
+
+  return (text, { records, near, language, limit = DEFAULT_LIMIT }) => {
+    if (!preparedRecords.has(records)) {
+      preparedRecords.set(records, prepareRecords(records, { mapIndex, municipalities }));
+    }
+    const { isServed, hiddenPlaces, findAirports } = preparedRecords.get(records);
+    const { parts, province } = parseQuery(text);
+    const bias = createBias({ isServed, hiddenPlaces, mapIndex, near, province });
+    const hits = new Hits(limit + SPARE_HITS);
+    const words = parts.flat().slice(0, MAX_QUERY_WORDS);
+    findAirports(words, { bias, hits });
+    findOnMap(words, { bias, hits });
+
+    const results = new Map();
+    for (const { index, place, house } of hits.list) {
+      const result =
+        index === mapIndex
+          ? describe(place, { language, house })
+          : airportPlace(records.airports[place], language);
+      const appearance = [result.kind, result.label, result.address].join('\n');
+      if (!results.has(appearance)) results.set(appearance, result);
+      if (results.size === limit) break;
+    }
+    return [...results.values()];
+  };
+}

@@ -1,0 +1,82 @@
+import { WEIGHTS } from '../text/vocabulary.js';
+import { END_OF_NAME } from '../word-index/build-word-index.js';
+import { ELSEWHERE } from './costs.js';
+
+const UNKNOWN = -1;
+
+/** Tells which typed words say where a place is. Each answer is worked out once for a query. */
+export class Surroundings {
+  #index;
+  #marks;
+  #zoneMasks;
+  #localityMasks;
+  #touched = { zones: [], localities: [] };
+
+  constructor(index, marks) {
+    this.#index = index;
+    this.#marks = marks;
+    this.#zoneMasks = new Int16Array(index.zoneStarts.length).fill(UNKNOWN);
+    this.#localityMasks = new Int16Array(index.localityStarts.length).fill(UNKNOWN);
+  }
+
+  forget() {
+    for (const zone of this.#touched.zones) this.#zoneMasks[zone] = UNKNOWN;
+    for (const locality of this.#touched.localities) this.#localityMasks[locality] = UNKNOWN;
+    this.#touched = { zones: [], localities: [] };
+  }
+
+  /** One bit for each typed word that names a locality of the zone. */
+  maskOf(zone) {
+    if (this.#zoneMasks[zone] === UNKNOWN) {
+      const { zoneStarts, zoneLocalities } = this.#index;
+      let mask = 0;
+      for (let at = zoneStarts[zone]; at < zoneStarts[zone + 1]; at++) {
+        mask |= this.#localityMask(zoneLocalities[at]);
+      }
+      this.#zoneMasks[zone] = mask;
+      this.#touched.zones.push(zone);
+    }
+    return this.#zoneMasks[zone];
+  }
+
+  /** The least that it costs to read a typed word as naming a locality of the zone. */
+  costOf(zone, typed) {
+    const { zoneStarts, zoneLocalities, localityStarts, localityWords, localityIsRegion } =
+      this.#index;
+    let least = Infinity;
+    for (let member = zoneStarts[zone]; member < zoneStarts[zone + 1]; member++) {
+      const locality = zoneLocalities[member];
+      if (!(this.#localityMask(locality) & (1 << typed))) continue;
+      const base = localityIsRegion[locality] ? ELSEWHERE.region : ELSEWHERE.locality;
+      for (let at = localityStarts[locality]; at < localityStarts[locality + 1]; at++) {
+        const word = localityWords[at];
+        if (!(this.#marks.masks[word] & (1 << typed))) continue;
+        least = Math.min(least, base + this.#marks.costOf(typed, word));
+      }
+    }
+    return least;
+  }
+
+  /** A locality is named by its first distinctive word: "Las Palmas" will do, "San" will not. */
+  #localityMask(locality) {
+    if (this.#localityMasks[locality] !== UNKNOWN) return this.#localityMasks[locality];
+    const { localityStarts, localityWords, wordWeights } = this.#index;
+    let mask = 0;
+    let nameMask = 0;
+    let isNamed = null;
+    for (let at = localityStarts[locality]; at < localityStarts[locality + 1]; at++) {
+      const word = localityWords[at];
+      if (word === END_OF_NAME) {
+        if (isNamed !== false) mask |= nameMask;
+        nameMask = 0;
+        isNamed = null;
+        continue;
+      }
+      nameMask |= this.#marks.masks[word];
+      if (wordWeights[word] === WEIGHTS.distinctive) isNamed ??= this.#marks.masks[word] !== 0;
+    }
+    this.#localityMasks[locality] = mask;
+    this.#touched.localities.push(locality);
+    return mask;
+  }
+}

@@ -1,0 +1,43 @@
+import { MAX_QUERY_WORDS } from './parse-query.js';
+
+const STEPS_PER_POINT = 10;
+
+/**
+ * Notes against each word of the dictionary which typed words may stand for it, and at what cost,
+ * so that scoring a name takes no searching. One is reused for every query.
+ */
+export class WordMarks {
+  #costs;
+  #readings = [];
+  #joined = new Set();
+
+  constructor(wordCount) {
+    /** For each dictionary word, one bit for each typed word. */
+    this.masks = new Uint16Array(wordCount);
+    this.#costs = Array.from({ length: MAX_QUERY_WORDS }, () => new Uint8Array(wordCount));
+  }
+
+  /** `readings` holds, for each typed word, its ranges from `readWord`. */
+  mark(readings) {
+    for (const { from, to } of this.#readings.flat()) this.masks.fill(0, from, to);
+    this.#joined.clear();
+    this.#readings = readings;
+    readings.forEach((ranges, typed) => {
+      for (const { from, to, cost, isJoined } of ranges.toSorted((a, b) => b.cost - a.cost)) {
+        this.#costs[typed].fill(Math.round(cost * STEPS_PER_POINT), from, to);
+        for (let word = from; word < to; word++) this.masks[word] |= 1 << typed;
+        if (isJoined) this.#joined.add(from);
+      }
+    });
+  }
+
+  /** Only meaningful where `masks` has the typed word's bit. */
+  costOf(typed, word) {
+    return this.#costs[typed][word] / STEPS_PER_POINT;
+  }
+
+  /** Whether a word is two typed words in one, and so may be matched twice. */
+  isJoined(word) {
+    return this.#joined.has(word);
+  }
+}

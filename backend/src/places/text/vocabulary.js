@@ -1,0 +1,27 @@
+import { FILLERS, GENERIC_WORDS, NAME_WORDS } from './word-lists.js';
+
+/** How much a word says about which place is meant. */
+export const WEIGHTS = { filler: 0.05, generic: 0.3, distinctive: 1 };
+
+const split = (line) => line.split(' ');
+const fillers = new Set(FILLERS.flatMap(split));
+const generics = new Set(GENERIC_WORDS.flatMap(split));
+
+const synonyms = new Map();
+for (const group of [...GENERIC_WORDS, ...NAME_WORDS].map(split)) {
+  for (const word of group) synonyms.set(word, [...(synonyms.get(word) ?? []), ...group]);
+}
+
+/** Every word that has a meaning here, whether or not the map uses it. */
+export const VOCABULARY = [...synonyms.keys()];
+
+export const synonymsOf = (word) => synonyms.get(word) ?? [];
+
+export function weightOf(word) {
+  if (fillers.has(word)) return WEIGHTS.filler;
+  return generics.has(word) ? WEIGHTS.generic : WEIGHTS.distinctive;
+}
+
+/** The words without fillers, each as the first of its synonyms: "Carrer de Balmes" is "calle balmes". */
+export const meaningOf = (words) =>
+  words.filter((word) => !fillers.has(word)).map((word) => synonyms.get(word)?.[0] ?? word);
