@@ -7,14 +7,26 @@ export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 export const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 export const FEAST_DAYS = ['holiday', 'holiday_eve', 'holy_week'];
 
+/** `[town, calendar]` for each town of an area. `corrections` are the operator's holiday records. */
+export function townCalendars(area, corrections) {
+  const ofArea = corrections.filter((correction) => correction.area === area.id);
+  const areaWide = ofArea.filter(({ town }) => town === null);
+  const shared = createCalendar(area.holidayRegion, areaWide);
+  return area.municipalities.map((town) => {
+    const own = ofArea.filter((correction) => correction.town === town);
+    return [
+      town,
+      own.length > 0 ? createCalendar(area.holidayRegion, [...areaWide, ...own]) : shared,
+    ];
+  });
+}
+
 /**
- * The calendar of a town in an area. `corrections` are the operator's holiday records.
- *
  * `dayAt(dayNumber)` gives `{ date, labels }`. The labels are the words by which a record can name
  * that day, the most particular first and null where one does not fit:
  * `['2027-12-24', '24-dec', null, 'holiday_eve', null, 'fri']`.
  */
-export function createCalendar(region, corrections) {
+function createCalendar(region, corrections) {
   // A correction for one year beats a yearly one, and a town's beats its area's.
   const byPrecedence = corrections.toSorted(
     (a, b) => a.everyYear - b.everyYear || (a.town === null) - (b.town === null),
@@ -47,7 +59,7 @@ export function createCalendar(region, corrections) {
   }
 
   const days = new LRUCache({ max: 400, memoMethod: describeDay });
-  return { isHoliday, dayAt: (dayNumber) => days.memo(dayNumber) };
+  return { dayAt: (dayNumber) => days.memo(dayNumber) };
 }
 
 const yearOf = (date) => Number(date.slice(0, 4));

@@ -1,18 +1,31 @@
-import Holidays from 'date-holidays';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { lookUpHolidays } from './holiday-library.js';
 
-const years = new Map();
+const known = new Map();
+const keyOf = ({ region, year }) => `${region} ${year}`;
 
-/** `{ holidays: ['2027-01-01', …], easter: '2027-03-28' }` for a region such as `AN` or `CN-TE`. */
+/** `lookUpHolidays`, remembered. */
 export function publicHolidays(region, year) {
-  const key = `${region} ${year}`;
-  if (!years.has(key)) {
-    const calendar = new Holidays('ES', ...region.split('-'));
-    const days = calendar.getHolidays(year);
-    const dateOf = (day) => day.date.slice(0, 10);
-    years.set(key, {
-      holidays: days.filter((day) => day.type === 'public').map(dateOf),
-      easter: dateOf(days.find((day) => day.rule === 'easter')),
-    });
-  }
-  return years.get(key);
+  const key = keyOf({ region, year });
+  if (!known.has(key)) known.set(key, lookUpHolidays(region, year));
+  return known.get(key);
+}
+
+/**
+ * Looks up every year that a quote made in `thisYear` can ask about. The library holds the whole
+ * world's calendars and time zones, so it runs in a thread that ends and gives the memory back.
+ */
+export async function preloadPublicHolidays(regions, thisYear) {
+  const wanted = [...new Set(regions)]
+    .flatMap((region) => [-1, 0, 1, 2].map((ahead) => ({ region, year: thisYear + ahead })))
+    .filter((calendar) => !known.has(keyOf(calendar)));
+  if (wanted.length === 0) return;
+
+  const worker = new Worker(new URL('holiday-worker.js', import.meta.url), {
+    workerData: wanted,
+    execArgv: [],
+  });
+  const [found] = await once(worker, 'message');
+  wanted.forEach((calendar, index) => known.set(keyOf(calendar), found[index]));
 }

@@ -13,7 +13,7 @@ export function momentAt(calendar, wallMinutes) {
 export const hasBegun = (record, date) => record.validFrom === null || record.validFrom <= date;
 export const hasEnded = (record, date) => record.validUntil !== null && record.validUntil < date;
 
-/** Orders records for `findInForce`. */
+/** Orders records by `validFrom`, as `findInForce` needs them. */
 export const newestFirst = (a, b) => (b.validFrom ?? '').localeCompare(a.validFrom ?? '');
 
 /** Where a record's hours end, counted from the midnight before they start: 06:00 next day is 1800. */

@@ -1,3 +1,4 @@
+import { preloadPublicHolidays } from '../fares/public-holidays.js';
 import { seedRecords } from './seed.js';
 import { readShippedTables } from './shipped.js';
 import { createSnapshot } from './snapshot.js';
@@ -17,18 +18,33 @@ export function shippedRecords() {
  */
 export async function openReference({ db, clock }) {
   await seedRecords({ db, clock }, readShippedTables());
-  let loaded = { revision: null };
+  let loaded = {};
 
-  async function current() {
+  async function refresh() {
     const { revision } = await readState(db);
     if (revision !== loaded.revision) {
       const tables = await readTables(db);
       // Several calls may have waited for the same records; the first one's snapshot serves all.
       if (revision !== loaded.revision) loaded = { revision, snapshot: createSnapshot(tables) };
     }
-    return loaded.snapshot;
+
+    const year = new Date(clock.now()).getUTCFullYear();
+    if (year !== loaded.year) {
+      const regions = loaded.snapshot.areas.map((area) => area.holidayRegion);
+      // If the thread fails, the first quote looks its holidays up itself and reports any fault.
+      loaded.holidaysReady = preloadPublicHolidays(regions, year).catch(() => {});
+      loaded.year = year;
+    }
+    return loaded;
   }
 
-  await current();
+  async function current() {
+    const { snapshot, holidaysReady } = await refresh();
+    await holidaysReady;
+    return snapshot;
+  }
+
+  // The holidays load while the rest of the server starts.
+  await refresh();
   return { current };
 }

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { createCalendar } from '../fares/calendar.js';
+import { townCalendars } from '../fares/calendar.js';
 import { toPerWaitMinute } from '../fares/formula.js';
 import { newestFirst } from '../fares/timetable.js';
-import { groupBy } from './group-by.js';
+import { editionsOf } from './editions.js';
 
 /** Links and indexes `{ tableName: records }` into the read-only form that pricing and search use. */
 export function createSnapshot(tables) {
@@ -57,29 +57,12 @@ function toZone(zone, tables) {
     tariffs,
     // The only minutes of the day at which one tariff can give way to another.
     changeMinutes: new Set([0, ...tariffs.flatMap(({ from, to }) => [from, to])]),
-    // For each extra, its editions through the years.
-    extras: [...groupBy(extras, ({ code, band }) => `${code} ${band}`).values()],
+    extras: editionsOf('extras', extras),
   };
 }
 
 function indexByTown(records) {
   return new Map(records.flatMap((record) => record.municipalities.map((town) => [town, record])));
-}
-
-/** `[town, calendar]` pairs. Towns with no holiday of their own share the area's calendar. */
-function townCalendars(area, holidays) {
-  const byTown = groupBy(
-    holidays.filter((holiday) => holiday.area === area.id),
-    ({ town }) => town,
-  );
-  const areaWide = byTown.get(null) ?? [];
-  const shared = createCalendar(area.holidayRegion, areaWide);
-  return area.municipalities.map((town) => [
-    town,
-    byTown.has(town)
-      ? createCalendar(area.holidayRegion, [...areaWide, ...byTown.get(town)])
-      : shared,
-  ]);
 }
 
 /** A version 8 UUID of a record's values: the same in every process, and new with any change. */

@@ -5,10 +5,11 @@ import { date, days, timeOfDay } from './time-cells.js';
 
 const { euros, listOf, oneOf, optional, slug, text } = cell;
 
+const KIND_BY_NAME = { day: 'day', night: 'night', weekend_night: 'night' };
 const LANDMARK_KINDS = ['port', 'station', 'trade_fair', 'mountain'];
 
 /** Spain's regions, and the Canary islands that have a holiday of their own. */
-export const HOLIDAY_REGIONS = [
+const HOLIDAY_REGIONS = [
   ...'AN AR AS CB CE CL CM CN CT EX GA IB MC MD ML NC PV RI VC'.split(' '),
   ...'CN-EH CN-FU CN-GC CN-LA CN-LG CN-LP CN-TE'.split(' '),
 ];
@@ -70,6 +71,9 @@ export const TABLES = [
     },
     rules: [
       endsAfterItBegins,
+      ({ name, kind }) =>
+        (KIND_BY_NAME[name] ?? kind) !== kind &&
+        `A tariff named ${name} cannot be of kind ${kind}.`,
       allOrNone('shortTripKm', 'shortTripFlagFall'),
       allOrNone('group5to6', 'group7to8'),
     ],
@@ -94,6 +98,9 @@ export const TABLES = [
     rules: [
       (area) =>
         area.standInTowns.length > 0 && !area.standInZone && 'standInTowns needs a standInZone.',
+      ({ timezone, holidayRegion }) =>
+        (timezone === 'Atlantic/Canary') !== holidayRegion.startsWith('CN') &&
+        `The timezone ${timezone} is not that of the region ${holidayRegion}.`,
     ],
   },
   {
@@ -110,8 +117,9 @@ export const TABLES = [
     },
     rules: [
       (zone) =>
-        (zone.scope === 'urban') === isBlank(zone.municipalities) &&
-        'An urban zone lists its municipalities, and no other zone does.',
+        zone.scope !== 'urban' &&
+        zone.municipalities.length > 0 &&
+        'Only an urban zone lists municipalities.',
     ],
   },
   {

@@ -1,0 +1,56 @@
+import { metresBetween } from '@taxi-request/common';
+import { editionsOf } from '../editions.js';
+import { about } from './links.js';
+
+/** Wide enough for any Spanish town, and narrow enough to catch a slipped decimal mark. */
+const USUAL_EUROS = {
+  tariffs: {
+    flagFall: [0, 8],
+    perKm: [0.5, 3.5],
+    perWaitHour: [8, 50],
+    minimumFare: [1, 15],
+    airportSupplement: [0, 12],
+    airportMinimum: [8, 50],
+    group5to6: [0, 15],
+    group7to8: [0, 15],
+    shortTripFlagFall: [0, 8],
+  },
+  extras: { amount: [0, 15], upTo: [0, 25] },
+  'fixed-fares': { amount: [10, 150] },
+};
+
+const USUAL_CHANGE_PERCENT = 50;
+const MAX_AIRPORT_KM_FROM_CENTRE = 100;
+
+export function* findUnusualAmounts(tables) {
+  for (const [table, ranges] of Object.entries(USUAL_EUROS)) {
+    for (const record of tables[table]) {
+      for (const [column, [least, most]] of Object.entries(ranges)) {
+        const amount = record[column];
+        if (amount === null || (amount >= least && amount <= most)) continue;
+        yield about(table, record, `${column} is ${amount}; it is usually ${least} to ${most}.`);
+      }
+    }
+  }
+}
+
+/** Catches, above all, a gazette's interurban price per km that was not doubled for the return. */
+export function* findSuddenChanges({ tariffs }) {
+  for (const editions of editionsOf('tariffs', tariffs)) {
+    for (const [index, older] of editions.slice(1).entries()) {
+      const newer = editions[index];
+      const ratio = Math.max(newer.perKm / older.perKm, older.perKm / newer.perKm);
+      if (ratio <= 1 + USUAL_CHANGE_PERCENT / 100) continue;
+      yield about('tariffs', newer, `perKm goes from ${older.perKm} to ${newer.perKm}.`);
+    }
+  }
+}
+
+export function* findFarAirports({ airports, areas }) {
+  const areaById = new Map(areas.map((area) => [area.id, area]));
+  for (const airport of airports.filter(({ area }) => areaById.has(area))) {
+    const km = Math.round(metresBetween(airport, areaById.get(airport.area)) / 1000);
+    if (km > MAX_AIRPORT_KM_FROM_CENTRE)
+      yield about('airports', airport, `It lies ${km} km from the centre of ${airport.area}.`);
+  }
+}
