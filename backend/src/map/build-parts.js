@@ -1,0 +1,43 @@
+import { createPlaceCollector } from '../places/index.js';
+import { Refusal } from '../refusal.js';
+import { createRoadCollector } from '../routing/index.js';
+import { createMunicipalityCollector } from './municipalities/municipality-collector.js';
+import { openMunicipalities } from './municipalities/open-municipalities.js';
+import { scanExtracts } from './osm/scan-extracts.js';
+import { createTileCollector } from './tiles/tile-collector.js';
+
+/** Scans the extracts once and writes every part of the map into `dir`. Returns each part's counts. */
+export async function buildParts({ files, dir, onProgress }) {
+  // The road graph needs the most memory, so it comes when the others have given theirs back.
+  const collectors = {
+    boundaries: createMunicipalityCollector(),
+    tiles: createTileCollector(),
+    places: createPlaceCollector(),
+    roads: createRoadCollector(),
+  };
+  const locations = await scanExtracts(files, Object.values(collectors), { onProgress });
+  const counts = {};
+
+  async function finish(part, step, municipalities) {
+    globalThis.gc?.();
+    onProgress({ step });
+    const onPartProgress = (progress) => onProgress({ step, ...progress });
+    const context = { locations, municipalities, dir, onProgress: onPartProgress };
+    counts[part] = await collectors[part].finish(context);
+    delete collectors[part];
+  }
+
+  await finish('boundaries', 'Joining boundaries');
+  if (counts.boundaries.municipalities === 0) {
+    throw new Refusal(
+      'bad_extract',
+      `No whole Spanish municipality is in ${files.join(', ')}. ` +
+        'The map needs its boundaries: use a complete extract of a region or of Spain.',
+    );
+  }
+  const municipalities = openMunicipalities(dir);
+  await finish('tiles', 'Preparing tiles', municipalities);
+  await finish('places', 'Indexing places', municipalities);
+  await finish('roads', 'Preparing roads', municipalities);
+  return counts;
+}

@@ -1,0 +1,74 @@
+import { randomBytes } from 'node:crypto';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+// A map folder holds one subfolder for each build, and a manifest that names the one in use. A build
+// becomes the map by a single rename of the manifest, so readers see all of it or none of it.
+
+/** Raise this with any change to what a build writes: older maps are then rebuilt, never misread. */
+export const FORMAT_VERSION = 1;
+
+const MANIFEST = 'manifest.json';
+const BUILD_NAME = /^build-(?<pid>\d+)-[0-9a-f]{8}$/;
+
+const buildsInProgress = new Set();
+
+/** `{ formatVersion, builtAt, sample, sources, counts, dir, … }`, or null when there is no map. */
+export async function readManifest(mapDir) {
+  try {
+    const manifest = JSON.parse(await readFile(path.join(mapDir, MANIFEST), 'utf8'));
+    return { ...manifest, dir: path.join(mapDir, manifest.build) };
+  } catch (error) {
+    if (error.code === 'ENOENT' || error instanceof SyntaxError) return null;
+    throw error;
+  }
+}
+
+/** Calls `build(dir)` on a new folder. If it succeeds, that folder and its answer become the map. */
+export async function replaceMap(mapDir, build) {
+  const name = `build-${process.pid}-${randomBytes(4).toString('hex')}`;
+  const dir = path.join(mapDir, name);
+  buildsInProgress.add(name);
+  try {
+    await mkdir(dir, { recursive: true });
+    await removeUnusedBuilds(mapDir);
+    const manifest = { formatVersion: FORMAT_VERSION, build: name, ...(await build(dir)) };
+    await writeFile(path.join(dir, MANIFEST), JSON.stringify(manifest, null, 2));
+    await flushToDisk(dir);
+    await rename(path.join(dir, MANIFEST), path.join(mapDir, MANIFEST));
+    return { ...manifest, dir };
+  } finally {
+    buildsInProgress.delete(name);
+    await removeUnusedBuilds(mapDir);
+  }
+}
+
+/** So that a power cut cannot leave a manifest that names half-written files. */
+async function flushToDisk(dir) {
+  for (const entry of await readdir(dir, { withFileTypes: true })) {
+    if (!entry.isFile()) continue;
+    const file = await open(path.join(dir, entry.name), 'r+');
+    await file.sync().finally(() => file.close());
+  }
+}
+
+/** Removes replaced builds and those of killed processes, but none that may yet become the map. */
+async function removeUnusedBuilds(mapDir) {
+  const finished = (await readdir(mapDir)).filter((name) => {
+    const pid = Number(BUILD_NAME.exec(name)?.groups.pid);
+    return pid === process.pid ? !buildsInProgress.has(name) : pid > 0 && !isRunning(pid);
+  });
+  const current = (await readManifest(mapDir))?.build;
+  for (const name of finished.filter((name) => name !== current)) {
+    // Windows will not delete files that a running server holds open. The next build tries again.
+    await rm(path.join(mapDir, name), { recursive: true, force: true }).catch(() => {});
+  }
+}
+
+export function isRunning(pid) {
+  try {
+    return process.kill(pid, 0);
+  } catch (error) {
+    return error.code === 'EPERM';
+  }
+}

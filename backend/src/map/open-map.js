@@ -1,0 +1,31 @@
+import { openPlaces } from '../places/index.js';
+import { Refusal } from '../refusal.js';
+import { openRouter } from '../routing/index.js';
+import { FORMAT_VERSION, readManifest } from './map-store.js';
+import { openMunicipalities } from './municipalities/open-municipalities.js';
+import { openTiles } from './tiles/open-tiles.js';
+
+/** Opens the map in `mapDir`. Every file is read or held open now, so a rebuild cannot disturb it. */
+export async function openMap(mapDir) {
+  const manifest = await readManifest(mapDir);
+  if (manifest?.formatVersion !== FORMAT_VERSION) {
+    const problem = manifest ? 'was built by another version' : 'has not been built';
+    throw new Refusal('bad_map', `The map in ${mapDir} ${problem}. Run "npm run map".`);
+  }
+
+  const { dir, sample, builtAt, sources } = manifest;
+  const municipalities = openMunicipalities(dir);
+  const router = await openRouter(dir);
+  const places = await openPlaces(dir, { municipalities });
+  const tiles = openTiles(dir);
+  return {
+    info: { sample, builtAt, sources },
+    router,
+    places,
+    municipalities,
+    tiles,
+    async close() {
+      await Promise.all([places.close(), tiles.close()]);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { createHash } from 'node:crypto';
+import { readFileSync, readdirSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buildMap } from '../build-map.js';
+import { writeSampleExtract } from './write-sample-extract.js';
+
+/** Changes whenever the sample's tables or the code that draws them do. */
+export function sampleFingerprint() {
+  const hash = createHash('sha256');
+  const names = readdirSync(import.meta.dirname).filter((name) => /\.(csv|js)$/.test(name));
+  for (const name of names.sort()) hash.update(readFileSync(path.join(import.meta.dirname, name)));
+  return hash.digest('hex');
+}
+
+/** `buildMap` on the sample extract. */
+export async function buildSampleMap({ origin, ...options }) {
+  const scratchDir = await mkdtemp(path.join(tmpdir(), 'taxi-request-sample-'));
+  try {
+    const extract = path.join(scratchDir, 'sample.osm.pbf');
+    await writeSampleExtract(extract);
+    const fingerprinted = { ...origin, sampleFingerprint: sampleFingerprint() };
+    return await buildMap({ ...options, files: [extract], sample: true, origin: fingerprinted });
+  } finally {
+    await rm(scratchDir, { recursive: true, force: true });
+  }
+}
