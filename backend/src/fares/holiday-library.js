@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 
-// Required at first use rather than imported, since a server never needs it on its main thread.
+// Required at first use rather than imported, since the server's own process rarely needs it.
 const require = createRequire(import.meta.url);
 
 /** `{ holidays: ['2027-01-01', …], easter: '2027-03-28' }` for a region such as `AN` or `CN-TE`. */

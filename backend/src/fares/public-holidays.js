@@ -1,6 +1,9 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { lookUpHolidays } from './holiday-library.js';
+
+const PRINT_HOLIDAYS = fileURLToPath(new URL('print-holidays.js', import.meta.url));
 
 const known = new Map();
 const keyOf = ({ region, year }) => `${region} ${year}`;
@@ -14,7 +17,7 @@ export function publicHolidays(region, year) {
 
 /**
  * Looks up every year that a quote made in `thisYear` can ask about. The library holds the whole
- * world's calendars and time zones, so it runs in a thread that ends and gives the memory back.
+ * world's calendars and time zones, so it runs in a process that ends and gives the memory back.
  */
 export async function preloadPublicHolidays(regions, thisYear) {
   const wanted = [...new Set(regions)]
@@ -22,10 +25,10 @@ export async function preloadPublicHolidays(regions, thisYear) {
     .filter((calendar) => !known.has(keyOf(calendar)));
   if (wanted.length === 0) return;
 
-  const worker = new Worker(new URL('holiday-worker.js', import.meta.url), {
-    workerData: wanted,
-    execArgv: [],
-  });
-  const [found] = await once(worker, 'message');
+  const { stdout } = await promisify(execFile)(process.execPath, [
+    PRINT_HOLIDAYS,
+    JSON.stringify(wanted),
+  ]);
+  const found = JSON.parse(stdout);
   wanted.forEach((calendar, index) => known.set(keyOf(calendar), found[index]));
 }

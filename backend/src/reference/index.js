@@ -31,7 +31,7 @@ export async function openReference({ db, clock }) {
     const year = new Date(clock.now()).getUTCFullYear();
     if (year !== loaded.year) {
       const regions = loaded.snapshot.areas.map((area) => area.holidayRegion);
-      // If the thread fails, the first quote looks its holidays up itself and reports any fault.
+      // If this fails, the first quote looks its holidays up itself and reports any fault.
       loaded.holidaysReady = preloadPublicHolidays(regions, year).catch(() => {});
       loaded.year = year;
     }

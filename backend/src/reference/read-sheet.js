@@ -83,6 +83,6 @@ function parseRows(csv, delimiter) {
 const tidy = (cell) =>
   cell
     .normalize()
-    .replaceAll(/\p{Cf}/gu, '')
+    .replaceAll(/[\u00AD\u200B\u2060\uFEFF\p{Bidi_Control}]/gu, '')
     .replaceAll(/\s+/g, ' ')
     .trim();
