@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { QuoteScreen as default } from '@/screens/quote/quote-screen';

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { SearchScreen as default } from '@/screens/search/search-screen';

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { WelcomeScreen as default } from '@/screens/welcome/welcome-screen';

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { HomeScreen as default } from '@/screens/home/home-screen';

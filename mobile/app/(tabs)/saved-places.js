@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { FavouritesScreen as default } from '@/screens/favourites/favourites-screen';

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { SettingsScreen as default } from '@/screens/settings/settings-screen';

@@ -19,7 +19,7 @@ const bearer = () => `Bearer ${useSession.getState().token}`;
 api.interceptors.request.use((request) => {
   const { token, language } = useSession.getState();
   if (token) request.headers.Authorization = bearer();
-  request.headers['Accept-Language'] = language;
+  request.headers['Accept-Language'] ??= language;
   return request;
 });
 

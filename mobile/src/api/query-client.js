@@ -1,4 +1,5 @@
-import { QueryClient, onlineManager } from '@tanstack/react-query';
+import { QueryClient, focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import { useConnection } from '@/state/connection';
 import { onSessionEnd } from '@/state/session';
 
@@ -13,4 +14,5 @@ export const queryClient = new QueryClient({
 });
 
 useConnection.subscribe(({ offline }) => onlineManager.setOnline(!offline));
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 onSessionEnd(() => queryClient.clear());

@@ -5,10 +5,16 @@ import { colours, radius, shadow, space } from '@/design/tokens';
 import { IconCircle } from './icon';
 import { Heading, Text } from './text';
 
-/** A glass card. `highlighted` marks a screen's key card; `floating` blurs what lies under it. */
-export function Card({ highlighted, floating, style, children, ...props }) {
+/**
+ * A glass card. `highlighted` marks a screen's key card, `floating` blurs what lies under it, and
+ * `list` suits rows that bring their own spacing.
+ */
+export function Card({ highlighted, floating, list, style, children, ...props }) {
   return (
-    <View style={[styles.card, highlighted && styles.highlighted, style]} {...props}>
+    <View
+      style={[styles.card, highlighted && styles.highlighted, list && styles.list, style]}
+      {...props}
+    >
       {floating && <BlurView tint="dark" intensity={30} style={StyleSheet.absoluteFill} />}
       <View style={[StyleSheet.absoluteFill, styles.glass]} />
       {children}
@@ -44,5 +50,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   highlighted: { borderColor: colours.hairlineBright },
+  list: { gap: 0, paddingVertical: space.xs },
   glass: { backgroundColor: colours.glass },
 });

@@ -13,7 +13,7 @@ import { Heading, Text } from './text';
  * otherwise under the brand. `action` goes opposite, and `footer` is pinned above the keyboard.
  * Pass `scroll={false}` when the content is a list that scrolls itself.
  */
-export function Screen({ title, subtitle, back, action, footer, scroll = true, children }) {
+export function Screen({ title, subtitle, back, onBack, action, footer, scroll = true, children }) {
   const insets = useSafeAreaInsets();
   const clearance = { paddingBottom: useBottomClearance() };
   const heading = (
@@ -30,7 +30,7 @@ export function Screen({ title, subtitle, back, action, footer, scroll = true, c
   );
   const topBar = (
     <View style={[layout.row, styles.topBar, back && styles.gutters]}>
-      {back ? <BackButton /> : <Brand />}
+      {back ? <BackButton onPress={onBack} /> : <Brand />}
       {back && heading}
       {action}
     </View>

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { space } from './tokens';
+import { colours, size, space } from './tokens';
 
 /** The few arrangements that every screen needs. */
 export const layout = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colours.page },
+  page: { flex: 1, width: '100%', maxWidth: size.maxPageWidth, alignSelf: 'center' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -12,6 +12,7 @@ export const colours = {
   text: '#F6F8FF',
   soft: '#C8D1EA',
   muted: '#8C99BA',
+  ink: '#4A5678',
   accent: '#00E5FF',
   violet: '#B9A2FF',
   success: '#33E7A8',

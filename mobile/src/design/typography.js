@@ -22,12 +22,14 @@ function textStyle(fontFamily, fontSize, lineHeight, { letterSpacing = 0, restra
 
 export const typography = {
   poster: textStyle('Inter_700Bold', 34, 40, { letterSpacing: -0.6, restrained: true }),
+  fare: textStyle('Inter_700Bold', 32, 40, { letterSpacing: -0.9, restrained: true }),
   display: textStyle('Inter_700Bold', 28, 34, { letterSpacing: -0.6, restrained: true }),
   title: textStyle('Inter_600SemiBold', 18, 24, { letterSpacing: -0.2 }),
   body: textStyle('Inter_400Regular', 15, 21),
   strong: textStyle('Inter_600SemiBold', 15, 21),
   caption: textStyle('Inter_400Regular', 13, 18),
   label: textStyle('Inter_600SemiBold', 13, 18),
+  compact: textStyle('Inter_600SemiBold', 13, 16, { restrained: true }),
   tab: textStyle('Inter_600SemiBold', 12, 16, { letterSpacing: -0.2, restrained: true }),
   credit: textStyle('Inter_400Regular', 10, 14, { restrained: true }),
 };

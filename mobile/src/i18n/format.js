@@ -35,6 +35,10 @@ function createFormats(language) {
         : t('common.units.minutes', { minutes });
     },
     time: dated('HH:mm'),
+    /** The API's wall-clock `2027-01-14T22:30`, which belongs to no zone. */
+    localTime: (wallClock) => wallClock.split('T')[1],
+    weekday: dated('ddd'),
+    month: dated('MMMM YYYY'),
     day: dated(t('common.datePatterns.day')),
     date: dated(t('common.datePatterns.date')),
     dateTime: dated(`${t('common.datePatterns.date')}, HH:mm`),

@@ -3,12 +3,12 @@ import { Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '@/components/connection-banner';
+import { layout } from '@/design/layout';
 import { navigationTheme } from '@/design/theme';
-import { colours, size } from '@/design/tokens';
 import { fontAssets } from '@/design/typography';
 import { LiveUpdates } from '@/live/live-updates';
 import { watchNetwork } from '@/state/connection';
@@ -28,11 +28,11 @@ export function RootLayout() {
   }, [ready]);
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureHandlerRootView style={layout.window}>
       <StatusBar style="light" />
       {ready && (
         <AppProviders>
-          <View role="main" style={styles.page}>
+          <View role="main" style={layout.page}>
             <ConnectionBanner />
             {/* Measures the insets again, since the banner may have taken the top one. */}
             <SafeAreaProvider>
@@ -67,8 +67,3 @@ function Routes() {
     </ThemeProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  window: { flex: 1, backgroundColor: colours.page },
-  page: { flex: 1, width: '100%', maxWidth: size.maxPageWidth, alignSelf: 'center' },
-});

@@ -39,6 +39,10 @@ export const startSession = ({ token, user }) =>
 export const endSession = ({ expired = false } = {}) =>
   useSession.setState({ token: null, user: null, expired });
 
+/** Ignores a late answer about someone who has since signed out. */
+export const updateUser = (user) =>
+  useSession.setState((session) => (session.user?.id === user.id ? { user } : session));
+
 export const setLanguage = (language) => useSession.setState({ language });
 
 /** Whatever keeps a user's data registers here to forget it. */

@@ -1,0 +1,88 @@
+import TimerReset from 'lucide-react-native/icons/timer-reset';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/banner';
+import { MetricRow, MetricTile } from '@/components/metric-tile';
+import { StatusPill } from '@/components/status-pill';
+import { Heading, Text } from '@/components/text';
+import { layout } from '@/design/layout';
+import { colours, radius, space } from '@/design/tokens';
+import { errorText } from '@/i18n/error-text';
+import { useFormat } from '@/i18n/format';
+import { FareHeadline } from './fare-headline';
+
+/** What the passenger must see at a glance. */
+export function FareSummary({ query, isExpired }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data: quote, error, isFetching, refetch } = query;
+  const isFixed = quote.breakdown.fixedFare !== null;
+
+  return (
+    <>
+      {isExpired && (
+        <Banner
+          role="alert"
+          icon={TimerReset}
+          text={error ? errorText(t, error) : t('quote.expired')}
+          action={{ label: t('quote.updatePrice'), busy: isFetching, onPress: refetch }}
+        />
+      )}
+      <View>
+        <View style={[layout.wrap, styles.captionRow]}>
+          <Heading level={1} variant="label" tone="muted">
+            {isFixed ? t('quote.fixedFare') : t('quote.approximateFare')}
+          </Heading>
+          {quote.notices.includes('sample_map') && (
+            <StatusPill tone="warning" label={t('quote.sampleMap')} style={styles.pill} />
+          )}
+        </View>
+        <FareHeadline quote={quote} faded={isExpired || isFetching} testID="fare" />
+      </View>
+      <MetricRow>
+        <MetricTile
+          testID="distance"
+          value={format.distance(quote.distanceKm)}
+          caption={t('quote.distance')}
+        />
+        <MetricTile
+          testID="duration"
+          value={format.duration(quote.durationMin)}
+          caption={t('quote.duration')}
+        />
+        <MetricTile
+          testID="arrival"
+          value={format.localTime(quote.arrivalAtLocal)}
+          caption={t('quote.arrival')}
+        />
+      </MetricRow>
+    </>
+  );
+}
+
+/** The summary's shape, so that nothing jumps when the quote arrives. */
+export function FareSummarySkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View role="status" style={styles.skeleton}>
+      <Text variant="label" tone="muted">
+        {t('quote.calculating')}
+      </Text>
+      <View style={[styles.bone, { width: '70%', height: 32 }]} />
+      <View style={[styles.bone, { width: '55%', height: 16 }]} />
+      <View style={[layout.tightRow, styles.tiles]}>
+        {['distance', 'duration', 'arrival'].map((tile) => (
+          <View key={tile} style={[layout.fill, styles.bone, { height: 58 }]} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  captionRow: { justifyContent: 'space-between' },
+  pill: { paddingVertical: 0, paddingHorizontal: space.xs },
+  skeleton: { gap: 6 },
+  tiles: { marginTop: space.xs },
+  bone: { borderRadius: radius.sm, backgroundColor: colours.wash },
+});

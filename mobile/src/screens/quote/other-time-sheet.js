@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useQuote } from '@/api/quotes';
+import { ErrorBanner } from '@/components/banner';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { colours, radius, space } from '@/design/tokens';
+import { useFormat } from '@/i18n/format';
+import { FareHeadline } from './fare-headline';
+import { DayChoice, HourChoice } from './time-choice';
+
+/** Previews the same trip at another wall-clock time in its area. Nothing here can be sent. */
+export function OtherTimeSheet({ quote, draft: { pickup, destination, passengers }, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [today, timeNow] = quote.pickupAtLocal.split('T');
+  const [day, setDay] = useState(today);
+  const [time, setTime] = useState(`${timeNow.slice(0, 2)}:00`);
+  const preview = useQuote({ pickup, destination, passengers, at: `${day}T${time}:00` });
+
+  const result = (
+    <View style={styles.result}>
+      <Text variant="label" tone="soft">
+        {format.day(day)}, {time}
+      </Text>
+      {preview.isError ? (
+        <ErrorBanner error={preview.error} onRetry={preview.refetch} />
+      ) : (
+        <FareHeadline
+          testID={preview.data && !preview.isFetching ? 'preview-fare' : undefined}
+          quote={preview.data ?? quote}
+          faded={preview.isFetching}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet title={t('quote.otherTime.title')} onClose={onClose} footer={result}>
+      <DayChoice today={today} value={day} onChange={setDay} />
+      <HourChoice value={time} onChange={setTime} />
+      <Text variant="caption" tone="muted">
+        {t('quote.otherTime.note', { fare: format.fare(quote) })}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: {
+    minHeight: 104,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colours.surface,
+  },
+});

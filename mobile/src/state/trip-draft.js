@@ -1,0 +1,33 @@
+import { LIMITS } from '@taxi-request/common';
+import { create } from 'zustand';
+import { onSessionEnd } from './session';
+
+const NO_TRIP = {
+  pickup: null,
+  destination: null,
+  passengers: LIMITS.minPassengers,
+  note: '',
+  pickupFollowsDevice: true,
+};
+
+/** The trip that the passenger is putting together. An end is a place, or a bare `{ lat, lng }`. */
+export const useTripDraft = create(() => NO_TRIP);
+
+/** Sets any of `pickup`, `destination`, `passengers` and `note`. */
+export const draftTrip = (changes) =>
+  useTripDraft.setState(changes.pickup ? { ...changes, pickupFollowsDevice: false } : changes);
+
+/** Makes the device's position the pickup, unless the passenger has chosen one. */
+export const followDevice = (point) =>
+  useTripDraft.setState((draft) => (draft.pickupFollowsDevice ? { pickup: point } : draft));
+
+export function swapEnds() {
+  const { pickup, destination } = useTripDraft.getState();
+  draftTrip({ pickup: destination, destination: pickup });
+}
+
+export const hasBothEnds = ({ pickup, destination }) => Boolean(pickup && destination);
+
+export const clearTrip = () => useTripDraft.setState(NO_TRIP);
+
+onSessionEnd(clearTrip);
