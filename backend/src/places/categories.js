@@ -7,7 +7,7 @@
 const settlement = (kind, importance, reachMetres) => ({
   kind,
   importance,
-  words: 'ciudad centro barrio',
+  words: 'ciudad centro barrio casco viejo historico resort',
   family: 'settlement',
   mergeMetres: 3000,
   reachMetres,

@@ -32,6 +32,10 @@ export const positionOf = ({ latE7, lngE7 }, id) => ({
 export const townName = (municipality, language) =>
   municipality.names?.[language] ?? municipality.name;
 
+/** The official name; the Spanish half of one in two languages, such as "Alacant/Alicante". */
+export const signedName = (municipality) =>
+  municipality.name.includes('/') ? townName(municipality, 'es') : municipality.name;
+
 /** Joins the parts of an address, less those that repeat an earlier one. */
 export function addressLine(parts) {
   const given = parts.filter(Boolean);
@@ -52,16 +56,15 @@ export function createDescriber(index, municipalities) {
     const municipality = municipalities.get(formatMunicipalityCode(index.municipalities[id]));
     const { lat, lng } = house ?? positionOf(index, id);
     const number = house?.isSameNumber ? formatHouse(house.code) : '';
-    const inLanguage = (wanted) => translated[LANGUAGES.indexOf(wanted)] || name;
-    const label = number ? `${name} ${number}` : inLanguage(language);
+    const label = number ? `${name} ${number}` : translated[LANGUAGES.indexOf(language)] || name;
 
-    // The line is for the driver, so it is in Spanish, and has the local name of a translated place.
-    const town = townName(municipality, 'es');
-    const isSeat = [municipality.name, town].includes(settlement);
+    // The line is for the driver, so it has the names on the signs, whatever the label's language.
+    const town = signedName(municipality);
+    const isSeat = [municipality.name, ...Object.values(municipality.names)].includes(settlement);
     const where = [isSeat ? town : settlement, town];
     const region = regionNames({ lat, lng }, municipality.code)[0];
     const parts = {
-      town: [inLanguage('es'), town, region],
+      town: [name === municipality.name ? town : name, town, region],
       district: [name, town, region],
       street: [label, ...where],
     }[kind] ?? [label === name ? '' : name, streetAddress, ...where];

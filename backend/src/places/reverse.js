@@ -4,7 +4,7 @@ import { airportAt, airportPlace } from './airports.js';
 import { LINE_BREAK } from './build/street-geometry.js';
 import { CATEGORIES } from './categories.js';
 import { forEachHouse } from './houses.js';
-import { addressLine, positionOf, townName } from './place-table.js';
+import { addressLine, positionOf, signedName, townName } from './place-table.js';
 
 /**
  * How far from a pin each kind of place can be and still name it (`within`), and the metres added
@@ -86,7 +86,7 @@ export function createReverse(index, { describe, municipalities }) {
     const coordinates = `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
     return {
       label: null,
-      address: addressLine([coordinates, municipality && townName(municipality, 'es')]),
+      address: addressLine([coordinates, municipality && signedName(municipality)]),
       isAirport: false,
       kind: 'pin',
       town: municipality ? townName(municipality, language) : null,

@@ -86,7 +86,7 @@ export function importanceOf(tags, category, nameCount) {
   const fame = (tags.wikidata || tags.wikipedia ? 0.8 : 0) + Math.min(1.2, 0.4 * (nameCount - 1));
   if (category.family !== 'settlement') return category.importance + fame;
   const people = Number.parseInt(tags.population?.replace(/[., ]/g, '')) || 0;
-  const byPeople = people > 0 ? Math.min(9, 1.35 * Math.log10(people)) : 0;
+  const byPeople = people > 0 ? Math.min(9, 1.2 * Math.log10(people)) : 0;
   const size = category.kind === 'town' ? byPeople : Math.min(byPeople, category.importance + 0.4);
   return Math.max(category.importance, size) + fame / 4;
 }

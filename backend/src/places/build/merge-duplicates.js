@@ -1,11 +1,15 @@
 import { metresBetween, METRES_PER_DEGREE } from '@taxi-request/common';
-import { CATEGORIES } from '../categories.js';
+import { CATEGORIES, CATEGORY } from '../categories.js';
 import { meaningOf, weightOf, WEIGHTS } from '../text/vocabulary.js';
 import { toWords } from '../text/words.js';
 
 const FARTHEST_DEGREES =
   Math.max(...CATEGORIES.map(({ mergeMetres }) => mergeMetres)) / METRES_PER_DEGREE;
+const SAME_SPOT_METRES = 100;
 const MAX_NAMES = 20;
+
+// Stations are renamed, and two on one spot are one whatever they are called.
+const ANY_STATION = 'any station';
 
 // Each further source that lists a place is a sign that people go there.
 const IMPORTANCE_OF_A_TWIN = 0.2;
@@ -18,7 +22,7 @@ export function mergeDuplicates(places) {
   const groups = [];
   for (const place of places.toSorted((a, b) => a.lat - b.lat)) {
     const keys = keysOf(place);
-    let twins = keys.map((key) => findTwins(seen.get(key) ?? [], place)).find(Boolean);
+    let twins = keys.map((key) => findTwins(seen.get(key) ?? [], place, key)).find(Boolean);
     if (twins) twins.push(place);
     else groups.push((twins = [place]));
     for (const key of keys) {
@@ -39,16 +43,18 @@ function keysOf({ names, category }) {
     const isTelling = own.some((word) => weightOf(word) === WEIGHTS.distinctive);
     return `${category.family} ${(isTelling ? own : meaning).sort().join(' ') || name}`;
   });
+  if (category === CATEGORY.railway) keys.push(ANY_STATION);
   return [...new Set(keys)];
 }
 
 /** `namesakes` are in order of latitude, all of them south of the place. */
-function findTwins(namesakes, place) {
+function findTwins(namesakes, place, key) {
   for (let at = namesakes.length - 1; at >= 0; at--) {
     const { place: other, twins } = namesakes[at];
     if (place.lat - other.lat > FARTHEST_DEGREES) break;
     const hasTwoStreets = place.geometry && twins.some(({ geometry }) => geometry);
-    if (!hasTwoStreets && metresBetween(place, other) <= mergeMetres(place, other)) return twins;
+    const limit = key === ANY_STATION ? SAME_SPOT_METRES : mergeMetres(place, other);
+    if (!hasTwoStreets && metresBetween(place, other) <= limit) return twins;
   }
   return null;
 }
@@ -56,7 +62,7 @@ function findTwins(namesakes, place) {
 /** Two surveyed places far apart are two places; a rough position may well be that far off. */
 function mergeMetres(a, b) {
   const metres = Math.max(a.category.mergeMetres, b.category.mergeMetres);
-  return a.isRough || b.isRough ? metres : Math.max(100, metres / 2);
+  return a.isRough || b.isRough ? metres : Math.max(SAME_SPOT_METRES, metres / 2);
 }
 
 function merge(twins) {

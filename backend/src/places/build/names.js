@@ -3,6 +3,10 @@ import { LANGUAGES } from '@taxi-request/common';
 const MAX_NAME_LENGTH = 120;
 const MAX_NAMES = 16;
 
+const STOP_NUMBER = /^\d+ ?- ?/;
+// Bungalows and shop units are often "named" by their doors.
+const DOOR_NUMBER = /^\d{1,3}(\W+\d{1,3})*$/;
+
 const OTHER_NAME_KEYS = [...LANGUAGES, 'ca', 'gl', 'eu']
   .map((language) => `name:${language}`)
   .concat('short_name', 'alt_name', 'loc_name', 'official_name', 'int_name', 'old_name', 'iata')
@@ -25,8 +29,10 @@ export function withHalves(name) {
 
 /** All that an element is called, its own name first; empty when it has none. */
 export function namesOf(tags) {
-  const own = cleanName(tags.name);
-  if (!own) return [];
+  const own = cleanName(
+    tags.highway === 'bus_stop' ? tags.name?.replace(STOP_NUMBER, '') : tags.name,
+  );
+  if (!own || DOOR_NUMBER.test(own)) return [];
   const names = new Set(withHalves(own));
   for (const key of OTHER_NAME_KEYS) {
     for (const name of tags[key]?.split(';') ?? []) names.add(cleanName(name) ?? own);

@@ -1,9 +1,8 @@
 import { GrowableArray } from '../../map/growable-array.js';
 import { Numbering, packPairs } from '../lists.js';
+import { MUNICIPALITY_CODES } from '../municipality-code.js';
 import { houseCodesIn } from '../text/house-number.js';
 import { centreOf } from './shapes.js';
-
-export const MUNICIPALITY_CODES = 2 ** 16;
 
 const NAME_SEPARATOR = '\n';
 
@@ -48,7 +47,7 @@ export class StreetPieces {
 
   /** Yields `[code, pieces]` for one municipality at a time, so that few pieces are objects at once. */
   *byMunicipality(pointsOf, municipalityAt) {
-    const codes = Uint16Array.from(this.#shapes.toArray(), (shape) => {
+    const codes = Uint32Array.from(this.#shapes.toArray(), (shape) => {
       const points = pointsOf(shape);
       return points.length > 0 ? municipalityAt(points[points.length >> 1]) : 0;
     });

@@ -1,14 +1,10 @@
-import { metresBetween, METRES_PER_DEGREE } from '@taxi-request/common';
+import { metresBetween } from '@taxi-request/common';
 import { CATEGORY } from '../categories.js';
 import { groupBy } from '../lists.js';
 import { meaningOf } from '../text/vocabulary.js';
 import { toWords } from '../text/words.js';
+import { cellOf, NEIGHBOUR_STEPS } from './grid.js';
 import { centreOf } from './shapes.js';
-
-// Pieces in touching cells are one street; farther apart, they are namesakes in two villages.
-const CELL_DEGREES = 700 / METRES_PER_DEGREE;
-const CELLS_PER_ROW = 2 ** 17;
-const NEIGHBOURS = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((col) => row * CELLS_PER_ROW + col));
 
 const MAX_NAMES = 8;
 const VOTES_OF_A_WAY = 20;
@@ -22,9 +18,7 @@ export function assembleStreets(pieces) {
     .map(toStreet);
 }
 
-const cellOf = ({ lat, lng }) =>
-  Math.floor(lat / CELL_DEGREES) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES);
-
+/** Pieces in touching cells are one street; farther apart, they are namesakes in two villages. */
 function splitByDistance(pieces) {
   const parents = new Map();
   const rootOf = (cell) => {
@@ -44,7 +38,7 @@ function splitByDistance(pieces) {
     }
   }
   for (const cell of parents.keys()) {
-    for (const step of NEIGHBOURS) if (parents.has(cell + step)) join(cell + step, cell);
+    for (const step of NEIGHBOUR_STEPS) if (parents.has(cell + step)) join(cell + step, cell);
   }
   return [...groupBy(pieces, ({ points }) => rootOf(cellOf(points[0]))).values()];
 }

@@ -6,6 +6,8 @@ import { provinceOf } from '../regions.js';
 import { buildExtents } from '../reverse.js';
 import { buildWordIndex } from '../word-index/build-word-index.js';
 import { mergeDuplicates } from './merge-duplicates.js';
+import { favourResorts } from './resorts.js';
+import { indexSettlements } from './settlements.js';
 import { centreOf } from './shapes.js';
 import { StreetGeometry } from './street-geometry.js';
 import { assembleStreets } from './streets.js';
@@ -25,11 +27,15 @@ export function writePlaces({ places: named, pieces, pointsOf, municipalities, d
     }
   }
 
-  const places = [...groupBy(found, ({ municipality }) => provinceOf(municipality)).values()]
-    .flatMap(mergeDuplicates)
-    .sort((a, b) => b.importance - a.importance || a.ref - b.ref);
+  const places = [
+    ...groupBy(found, ({ municipality }) => provinceOf(municipality)).values(),
+  ].flatMap(mergeDuplicates);
+  const settlementsAround = indexSettlements(places);
+  favourResorts(places, settlementsAround);
+  places.sort((a, b) => b.importance - a.importance || a.ref - b.ref);
+
   const arrays = {
-    ...buildWordIndex({ places, ...assignZones(places, municipalities) }),
+    ...buildWordIndex({ places, ...assignZones(places, { municipalities, settlementsAround }) }),
     ...packPlaceTexts(places),
     ...geometry.toArrays(),
     refs: Float64Array.from(places, ({ ref }) => ref),

@@ -1,10 +1,11 @@
-import { boxAround, metresBetween } from '@taxi-request/common';
-import Flatbush from 'flatbush';
+import { CATEGORY } from '../categories.js';
 import { Numbering } from '../lists.js';
 import { formatMunicipalityCode } from '../municipality-code.js';
 import { regionNames } from '../regions.js';
 import { withHalves } from './names.js';
+import { isSettlement } from './settlements.js';
 
+// Places this close share their surroundings, which are worked out once.
 const CELLS_PER_DEGREE = 250;
 const MAX_SETTLEMENTS = 8;
 
@@ -13,60 +14,47 @@ const MAX_SETTLEMENTS = 8;
  * or province, and the settlements around it, whichever municipality those are in. Places with the
  * same such localities share a zone. Sets each place's `zone`, and its `settlement` to show.
  */
-export function assignZones(places, municipalities) {
-  const settlementsAround = indexSettlements(places.filter(({ category }) => category.reachMetres));
+export function assignZones(places, { municipalities, settlementsAround }) {
   const localities = new Numbering();
   const zones = new Numbering();
 
   function surroundingsOf(place) {
     const { name, names } = municipalities.get(formatMunicipalityCode(place.municipality));
     const regions = regionNames(place, place.municipality);
-    const around = settlementsAround(place);
-    const own = around.find(
-      ({ municipality, category }) => municipality === place.municipality && isShown(category),
-    );
+    // "Costa Adeje" is not Adeje, near a Costa: a settlement is located only by greater ones.
+    const around = settlementsAround(place)
+      .filter(({ settlement }) => !isSettlement(place) || settlement.importance > place.importance)
+      .slice(0, MAX_SETTLEMENTS);
     const members = [
       localities.numberOf(place.municipality, {
-        names: [...withHalves(name), ...Object.values(names ?? {})],
+        names: [...withHalves(name), ...Object.values(names)],
       }),
-      localities.numberOf(regions.join(), { names: regions, isRegion: true }),
-      ...around.map((settlement) => localities.numberOf(settlement)).sort((a, b) => a - b),
+      localities.numberOf(regions.join(), { names: regions }),
+      ...around.map(({ settlement }) => localities.numberOf(settlement)).sort((a, b) => a - b),
     ];
-    return { zone: zones.numberOf(members.join(), members), settlement: own?.names[0] };
+    return {
+      zone: zones.numberOf(members.join(), members),
+      settlement: around.find((reach) => isClearlyIn(place, reach))?.settlement.names[0],
+    };
   }
 
   const cells = new Map();
-  for (const place of places) {
+  function sharedSurroundingsOf(place) {
     const row = Math.round(place.lat * CELLS_PER_DEGREE);
     const column = Math.round(place.lng * CELLS_PER_DEGREE);
     const cell = (place.municipality * 2 ** 17 + row) * 2 ** 17 + column;
     if (!cells.has(cell)) cells.set(cell, surroundingsOf(place));
-    Object.assign(place, cells.get(cell));
+    return cells.get(cell);
+  }
+
+  for (const place of places) {
+    Object.assign(place, isSettlement(place) ? surroundingsOf(place) : sharedSurroundingsOf(place));
   }
   return { localities: localities.values, zones: zones.values };
 }
 
-const isShown = ({ name }) => name !== 'neighbourhood';
-
-/** Gives the settlements that reach a point, first the one that it lies most clearly in. */
-function indexSettlements(settlements) {
-  if (settlements.length === 0) return () => [];
-  const reaches = new Flatbush(settlements.length);
-  for (const settlement of settlements) {
-    const { south, west, north, east } = boxAround(settlement, settlement.category.reachMetres);
-    reaches.add(west, south, east, north);
-  }
-  reaches.finish();
-  return (point) =>
-    reaches
-      .search(point.lng, point.lat, point.lng, point.lat)
-      .map((id) => settlements[id])
-      .map((settlement) => ({
-        settlement,
-        remoteness: metresBetween(point, settlement) / settlement.category.reachMetres,
-      }))
-      .filter(({ remoteness }) => remoteness <= 1)
-      .sort((a, b) => a.remoteness - b.remoteness)
-      .slice(0, MAX_SETTLEMENTS)
-      .map(({ settlement }) => settlement);
-}
+/** Whether an address may say that a place is in a settlement, of which the map has only the centre. */
+const isClearlyIn = (place, { settlement, remoteness }) =>
+  settlement.municipality === place.municipality &&
+  settlement.category !== CATEGORY.neighbourhood &&
+  remoteness < 0.6;

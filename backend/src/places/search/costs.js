@@ -6,46 +6,57 @@ export const BONUS = {
   /** At the passenger's feet; half of it at `NEAR_HALF_METRES`. */
   near: 3,
   postcodeProvince: 3,
-  houseNumber: 0.8,
+  houseNumber: 1,
 };
 export const NEAR_HALF_METRES = 20_000;
+
+/** What it costs to take the query other than as it stands. */
+export const WORDING = { unglued: 1.5, addressOnly: 3 };
 
 /** What it costs to read a typed word as a word of the map. */
 export const READING = {
   exact: 0,
-  synonym: 0.3,
+  synonym: 0.4,
   /** Two typed words that the map writes as one. */
   joined: 0.5,
   /** By the letters typed: the longer a word, the likelier that it is finished. */
-  prefix: [0, 0.2, 0.4, 0.8, 1.2, 1.6],
-  abbreviation: 2,
+  prefix: [0, 0.3, 0.8, 1.4, 2, 2.4],
+  abbreviation: 2.5,
   /** By the number of edits. */
-  typo: [0, 2.2, 3.6],
-  /** Added when the word is spelt as some other word of the map is. */
-  typoOfKnownWord: 1.2,
-  typoInPrefix: 1,
+  typo: [0, 2.6, 5],
+  /** Added when the map has the word as typed, by how many places use it: one may be a typo itself. */
+  typoOfKnownWord: [0, 2, 2.6, 3.2, 3.8, 4.4],
+  typoInPrefix: 2,
 };
 
 /** What a typed word costs when it is not in the name. */
 export const ELSEWHERE = {
-  category: 0.5,
-  locality: 0.7,
-  region: 1.4,
+  category: 0.6,
+  municipality: 0.5,
+  /** A settlement nearby, which may be in another municipality. */
+  settlement: 1.4,
+  region: 2,
+  /** "Calle" for a street that is an avenida. */
+  otherStreetType: 2.5,
   /** A number that the street is not known to have. */
   unknownHouse: 0.5,
-  missingNumber: 3,
-  missingFiller: 0.2,
-  missingGeneric: 3,
-  missingDistinctive: 8,
 };
+
+/** What a typed word costs when it is nowhere. */
+export const MISSING = { filler: 0.5, aside: 4, number: 4, generic: 5.5, distinctive: 9 };
+
+/** A place that lacks a typed word counts as no more important than this: "Málaga cathedral" is not Málaga. */
+export const PARTIAL_MATCH_IMPORTANCE = 3.5;
 
 export const NAME = {
   /** For leaving out all of a name, and for each distinctive word left out. */
-  untypedShare: 3,
-  untypedWord: 0.3,
-  outOfOrder: 0.4,
-  otherName: 0.2,
+  untypedShare: 3.5,
+  untypedWord: 0.5,
+  /** A street may go by its last word, but a town goes by its first. */
+  untypedStartOfSettlement: 2,
+  outOfOrder: 0.8,
+  otherName: 0.6,
 };
 
 /** Results this far below the best are noise. */
-export const SCORE_SPREAD = 6.5;
+export const SCORE_SPREAD = 7;

@@ -1,4 +1,5 @@
 import { IMPORTANCE_STEPS } from '../word-index/build-word-index.js';
+import { countPostings } from '../word-index/uses.js';
 import { createWordReader } from './read-word.js';
 import { TextScorer } from './text-scorer.js';
 
@@ -6,20 +7,21 @@ import { TextScorer } from './text-scorer.js';
 const CANDIDATES = { all: 20_000, sample: 2000 };
 
 /**
- * Gives `find(words, { bias, hits })`, which offers an index's best matches to `hits`. Every match
+ * Gives `find(wording, { bias, hits })`, which offers an index's best matches to `hits`. Every match
  * has some typed word in its name, so the candidates are the places listed under those words.
  */
-export function createFinder(index) {
+export function createFinder(index, spellingIndex = index) {
   const { postingStarts, postings, importances } = index;
-  const readWord = createWordReader(index);
+  const readWord = createWordReader(index, spellingIndex);
   const scorer = new TextScorer(index);
   const lastSeenIn = new Uint32Array(importances.length);
   let query = 0;
 
-  const countOf = ({ from, to }) => postingStarts[to] - postingStarts[from];
+  const countOf = (range) => countPostings(index, range);
 
-  return (words, { bias, hits, cost: readingCost = 0 }) => {
-    const readings = words.map((_, at) => readWord(words, at));
+  return ({ words, cost: wordingCost }, { bias, hits }) => {
+    const texts = words.map(({ text }) => text);
+    const readings = texts.map((_, at) => readWord(texts, at));
     scorer.startQuery(words, readings);
     query++;
 
@@ -28,13 +30,13 @@ export function createFinder(index) {
       for (let word = from; word < to; word++) {
         for (let at = postingStarts[word]; at < postingStarts[word + 1]; at++) {
           const place = postings[at];
-          const importance = importances[place] / IMPORTANCE_STEPS - readingCost;
+          const importance = importances[place] / IMPORTANCE_STEPS - wordingCost;
           if (place >= placeLimit || importance + bias.most - cost <= hits.threshold) break;
           if (lastSeenIn[place] === query) continue;
           lastSeenIn[place] = query;
           const standing = importance + bias.of(index, place);
-          const score = standing - scorer.costOf(place, standing - hits.threshold);
-          if (score > hits.threshold) hits.add({ index, place, house: scorer.house, score });
+          const match = scorer.match(place, standing - hits.threshold);
+          if (match) hits.add({ index, place, house: match.house, score: standing - match.cost });
         }
       }
     }

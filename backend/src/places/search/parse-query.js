@@ -2,9 +2,6 @@ import { LIMITS } from '@taxi-request/common';
 import { provinceOf } from '../regions.js';
 import { toWords } from '../text/words.js';
 
-/** Each word of a query is one bit of a 16-bit mask. */
-export const MAX_QUERY_WORDS = 12;
-
 const POSTCODE = /\b(?:e-|c\.?p\.? ?)?((?:0[1-9]|[1-4]\d|5[0-2])\d{3})\b/i;
 const COUNTRY = /,\s*(?:espa[ñn]a|espanya)\W*$|(?<=\S[\s,]+)(?:spain|spanien)\W*$/i;
 const COUNTRY_AFTER_POSTCODE = /(?<!\bde)\s(?:espa[ñn]a|espanya)\W*$/i;

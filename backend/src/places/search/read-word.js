@@ -1,17 +1,20 @@
 import { synonymsOf, VOCABULARY } from '../text/vocabulary.js';
 import { findPrefix, findWord } from '../word-index/trie.js';
 import { findTypos } from '../word-index/typos.js';
+import { usesOf } from '../word-index/uses.js';
 import { READING } from './costs.js';
 
 const LETTERS_FOR = { translation: 3, abbreviation: 3, oneTypo: 4, typoInPrefix: 5, twoTypos: 7 };
 
+const stepOf = (steps, count) => steps[Math.min(count, steps.length - 1)];
 const single = (id, cost) => ({ from: id, to: id + 1, cost });
 
 /**
  * Gives `readWord(words, at)`: every word of an index that a typed word may stand for, as
  * `{ from, to, cost }` ranges of word numbers. The last word of a query may be unfinished.
+ * Whether a word looks misspelt is judged by `spellingIndex`.
  */
-export function createWordReader(index) {
+export function createWordReader(index, spellingIndex) {
   const vocabulary = VOCABULARY.map((word) => ({
     id: findWord(index, word),
     synonyms: synonymsOf(word).map((synonym) => findWord(index, synonym)),
@@ -32,18 +35,24 @@ export function createWordReader(index) {
     const isLast = at === words.length - 1;
     const id = findWord(index, text);
     const exact = id ? [single(id, READING.exact)] : [];
-    const guesses = /^\d/.test(text) ? [] : guessesAt(index, text, { isLast, isKnown: id > 0 });
+    const spelling = {
+      isLast,
+      uses: usesOf(spellingIndex, text),
+      isKnownStart: findPrefix(spellingIndex, text) !== null,
+    };
+    const guesses = /^\d/.test(text) ? [] : guessesAt(index, text, spelling);
     const translated = text.length >= LETTERS_FOR.translation ? [...exact, ...guesses] : exact;
     return [...exact, ...guesses, ...translated.flatMap(translations), ...joins(index, words, at)];
   };
 }
 
-function guessesAt(index, text, { isLast, isKnown }) {
+function guessesAt(index, text, { isLast, uses, isKnownStart }) {
   const { length } = text;
+  const isKnown = uses > 0;
   const guesses = [];
   const longer = findPrefix(index, text);
   if (longer && isLast) {
-    guesses.push({ ...longer, cost: READING.prefix[length] ?? READING.prefix.at(-1) });
+    guesses.push({ ...longer, cost: stepOf(READING.prefix, length) });
   } else if (longer && !isKnown && length >= LETTERS_FOR.abbreviation) {
     guesses.push({ ...longer, cost: READING.abbreviation });
   }
@@ -51,10 +60,10 @@ function guessesAt(index, text, { isLast, isKnown }) {
 
   const typos = findTypos(index, text, {
     maxEdits: length >= LETTERS_FOR.twoTypos && !isKnown ? 2 : 1,
-    asPrefix: isLast && !longer && length >= LETTERS_FOR.typoInPrefix,
+    asPrefix: isLast && !isKnownStart && length >= LETTERS_FOR.typoInPrefix,
   });
   for (const { from, to, edits, isWhole } of typos) {
-    const doubt = (isKnown ? READING.typoOfKnownWord : 0) + (isWhole ? 0 : READING.typoInPrefix);
+    const doubt = stepOf(READING.typoOfKnownWord, uses) + (isWhole ? 0 : READING.typoInPrefix);
     guesses.push({ from, to, cost: READING.typo[edits] + doubt });
   }
   return guesses;

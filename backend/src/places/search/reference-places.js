@@ -1,13 +1,15 @@
 import { metresBetween } from '@taxi-request/common';
-import { MUNICIPALITY_CODES } from '../build/street-pieces.js';
+
 import { AIRFIELD_METRES } from '../build/terminals.js';
 import { CATEGORIES, CATEGORY } from '../categories.js';
+import { MUNICIPALITY_CODES } from '../municipality-code.js';
 import { positionOf } from '../place-table.js';
 import { regionNames } from '../regions.js';
 import { buildWordIndex } from '../word-index/build-word-index.js';
 import { createFinder } from './finder.js';
 
-const IMPORTANCE = 6.8;
+// An alias is often a person, and "Picasso" is the museum before it is the airport.
+const IMPORTANCE = { name: 6.4, alias: 4.6 };
 
 /**
  * What a search takes from the operator's records: the municipalities served, a small index of the
@@ -26,33 +28,39 @@ export function prepareRecords({ areas, airports }, { mapIndex, municipalities }
     }
   });
 
-  const places = airports.map((airport, zone) => {
-    const area = areas.find(({ id }) => id === airport.areaId);
+  const sites = airports.map((airport, zone) => {
+    const { lat, lng, areaId } = airport;
+    const area = areas.find(({ id }) => id === areaId);
     const municipality = Number(municipalities.at(airport)?.code ?? area?.municipalities[0] ?? 0);
-    const { lat, lng } = airport;
-    const category = CATEGORY.airport;
-    return {
-      names: namesOf(airport),
-      category,
-      importance: IMPORTANCE,
-      lat,
-      lng,
-      municipality,
-      zone,
-    };
+    return { airport, category: CATEGORY.airport, lat, lng, municipality, zone };
   });
-  const localities = places.map((place, at) => ({
-    names: [airports[at].town, ...regionNames(place, place.municipality)],
+  const entriesUnder = (namesOf, importance) =>
+    sites.map((site) => ({
+      ...site,
+      importance,
+      names: withTerminal(namesOf(site.airport), site.airport),
+    }));
+  const places = [
+    ...entriesUnder(({ names, code }) => [...Object.values(names), code], IMPORTANCE.name),
+    ...entriesUnder(({ aliases }) => aliases, IMPORTANCE.alias),
+  ];
+  const localities = sites.map((site) => ({
+    names: [site.airport.town, ...regionNames(site, site.municipality)],
   }));
-  const airportIndex = buildWordIndex({ places, localities, zones: places.map((_, at) => [at]) });
-  return { isServed, hiddenPlaces, airportIndex, findAirports: createFinder(airportIndex) };
+  const index = buildWordIndex({ places, localities, zones: sites.map(({ zone }) => [zone]) });
+  return {
+    isServed,
+    hiddenPlaces,
+    findAirports: createFinder(index, mapIndex),
+    airportOf: (place) => places[place].airport,
+  };
 }
 
-/** With each name also "… Terminal 2" and "… T2", since people say either, or leave it out. */
-function namesOf({ names, aliases, code, terminal }) {
-  const all = [...Object.values(names), code, ...aliases];
-  if (!terminal) return all;
-  const bare = all.map((name) => name.replace(/\bT\d\b|\bterminal \d\b/i, ''));
+/** Each name bare, with "T2" and with "Terminal 2", since people say either, or leave it out. */
+function withTerminal(names, { terminal }) {
+  if (!terminal) return names;
   const endings = ['', terminal, `Terminal ${terminal.replace(/^T/, '')}`];
-  return bare.flatMap((name) => endings.map((ending) => `${name} ${ending}`));
+  return names
+    .map((name) => name.replace(/\bT\d\b|\bterminal \d\b/i, ''))
+    .flatMap((name) => endings.map((ending) => `${name} ${ending}`));
 }

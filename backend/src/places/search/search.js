@@ -2,8 +2,9 @@ import { airportPlace } from '../airports.js';
 import { createBias } from './bias.js';
 import { createFinder } from './finder.js';
 import { Hits } from './hits.js';
-import { MAX_QUERY_WORDS, parseQuery } from './parse-query.js';
+import { parseQuery } from './parse-query.js';
 import { prepareRecords } from './reference-places.js';
+import { wordingsOf } from './wordings.js';
 
 const DEFAULT_LIMIT = 8;
 
@@ -19,20 +20,21 @@ export function createSearch(mapIndex, { describe, municipalities }) {
     if (!preparedRecords.has(records)) {
       preparedRecords.set(records, prepareRecords(records, { mapIndex, municipalities }));
     }
-    const { isServed, hiddenPlaces, findAirports } = preparedRecords.get(records);
+    const { isServed, hiddenPlaces, findAirports, airportOf } = preparedRecords.get(records);
     const { parts, province } = parseQuery(text);
     const bias = createBias({ isServed, hiddenPlaces, mapIndex, near, province });
     const hits = new Hits(limit + SPARE_HITS);
-    const words = parts.flat().slice(0, MAX_QUERY_WORDS);
-    findAirports(words, { bias, hits });
-    findOnMap(words, { bias, hits });
+    for (const wording of wordingsOf(parts, mapIndex)) {
+      findAirports(wording, { bias, hits });
+      findOnMap(wording, { bias, hits });
+    }
 
     const results = new Map();
     for (const { index, place, house } of hits.list) {
       const result =
         index === mapIndex
           ? describe(place, { language, house })
-          : airportPlace(records.airports[place], language);
+          : airportPlace(airportOf(place), language);
       const appearance = [result.kind, result.label, result.address].join('\n');
       if (!results.has(appearance)) results.set(appearance, result);
       if (results.size === limit) break;

@@ -4,6 +4,9 @@ import { ELSEWHERE } from './costs.js';
 
 const UNKNOWN = -1;
 
+// A zone lists its municipality, then its region, then the settlements around.
+const LOCALITY_COSTS = [ELSEWHERE.municipality, ELSEWHERE.region];
+
 /** Tells which typed words say where a place is. Each answer is worked out once for a query. */
 export class Surroundings {
   #index;
@@ -39,22 +42,17 @@ export class Surroundings {
     return this.#zoneMasks[zone];
   }
 
-  /** The least that it costs to read a typed word as naming a locality of the zone. */
-  costOf(zone, typed) {
-    const { zoneStarts, zoneLocalities, localityStarts, localityWords, localityIsRegion } =
-      this.#index;
-    let least = Infinity;
+  /** Tells a typed word each locality of the zone that it may name. */
+  locate(zone, typed, word) {
+    const { zoneStarts, zoneLocalities, localityStarts, localityWords } = this.#index;
     for (let member = zoneStarts[zone]; member < zoneStarts[zone + 1]; member++) {
       const locality = zoneLocalities[member];
       if (!(this.#localityMask(locality) & (1 << typed))) continue;
-      const base = localityIsRegion[locality] ? ELSEWHERE.region : ELSEWHERE.locality;
+      const cost = LOCALITY_COSTS[member - zoneStarts[zone]] ?? ELSEWHERE.settlement;
       for (let at = localityStarts[locality]; at < localityStarts[locality + 1]; at++) {
-        const word = localityWords[at];
-        if (!(this.#marks.masks[word] & (1 << typed))) continue;
-        least = Math.min(least, base + this.#marks.costOf(typed, word));
+        word.found(this.#marks.costOf(typed, localityWords[at]), locality, cost);
       }
     }
-    return least;
   }
 
   /** A locality is named by its first distinctive word: "Las Palmas" will do, "San" will not. */
@@ -67,7 +65,7 @@ export class Surroundings {
     for (let at = localityStarts[locality]; at < localityStarts[locality + 1]; at++) {
       const word = localityWords[at];
       if (word === END_OF_NAME) {
-        if (isNamed !== false) mask |= nameMask;
+        if (isNamed) mask |= nameMask;
         nameMask = 0;
         isNamed = null;
         continue;

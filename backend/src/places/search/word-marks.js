@@ -1,4 +1,4 @@
-import { MAX_QUERY_WORDS } from './parse-query.js';
+import { MAX_QUERY_WORDS } from './wordings.js';
 
 const STEPS_PER_POINT = 10;
 
@@ -31,9 +31,9 @@ export class WordMarks {
     });
   }
 
-  /** Only meaningful where `masks` has the typed word's bit. */
+  /** Infinity when the typed word cannot stand for this one. */
   costOf(typed, word) {
-    return this.#costs[typed][word] / STEPS_PER_POINT;
+    return this.masks[word] & (1 << typed) ? this.#costs[typed][word] / STEPS_PER_POINT : Infinity;
   }
 
   /** Whether a word is two typed words in one, and so may be matched twice. */

@@ -1,4 +1,4 @@
-import { FILLERS, GENERIC_WORDS, NAME_WORDS } from './word-lists.js';
+import { FILLERS, GENERIC_WORDS, NAME_WORDS, STREET_TYPES } from './word-lists.js';
 
 /** How much a word says about which place is meant. */
 export const WEIGHTS = { filler: 0.05, generic: 0.3, distinctive: 1 };
@@ -6,6 +6,8 @@ export const WEIGHTS = { filler: 0.05, generic: 0.3, distinctive: 1 };
 const split = (line) => line.split(' ');
 const fillers = new Set(FILLERS.flatMap(split));
 const generics = new Set(GENERIC_WORDS.flatMap(split));
+
+const streetTypes = new Set(STREET_TYPES.flatMap(split));
 
 const synonyms = new Map();
 for (const group of [...GENERIC_WORDS, ...NAME_WORDS].map(split)) {
@@ -17,10 +19,14 @@ export const VOCABULARY = [...synonyms.keys()];
 
 export const synonymsOf = (word) => synonyms.get(word) ?? [];
 
-export function weightOf(word) {
-  if (fillers.has(word)) return WEIGHTS.filler;
-  return generics.has(word) ? WEIGHTS.generic : WEIGHTS.distinctive;
+export const isStreetType = (word) => streetTypes.has(word);
+
+export function kindOfWord(word) {
+  if (fillers.has(word)) return 'filler';
+  return generics.has(word) ? 'generic' : 'distinctive';
 }
+
+export const weightOf = (word) => WEIGHTS[kindOfWord(word)];
 
 /** The words without fillers, each as the first of its synonyms: "Carrer de Balmes" is "calle balmes". */
 export const meaningOf = (words) =>

@@ -1,5 +1,5 @@
 // Spanish, Catalan, English and German, as `toWords` writes them: lower case and without accents.
-// In the two lists of synonyms, each line is one meaning, and a word may be on several lines.
+// In the lists of synonyms, each line is one meaning, and a word may be on several lines.
 
 /** Articles and links, which people leave out, add or translate freely. */
 export const FILLERS = [
@@ -9,9 +9,7 @@ export const FILLERS = [
   'der die das dem von vom am an im bei und nach zum zur',
 ];
 
-/** Words that say what a place is, or give a title, more than they say which place it is. */
-export const GENERIC_WORDS = [
-  // Streets
+export const STREET_TYPES = [
   'calle carrer c cl cll street st strasse str rua kalea',
   'avenida avinguda av avd avda ave avgda avenue allee',
   'paseo passeig po pso pg ps promenade',
@@ -21,7 +19,6 @@ export const GENERIC_WORDS = [
   'carretera ctra crta carr road rd',
   'travesia travessera travessia trav trva',
   'rambla ramblas rambles rbla',
-  'ronda rda',
   'bulevar boulevard blvd',
   'glorieta rotonda gta roundabout',
   'callejon carrero',
@@ -29,9 +26,15 @@ export const GENERIC_WORDS = [
   'poligono poligon pol',
   'partida pda ptda',
   'edificio edifici edif building',
+];
+
+/** Words that say what a place is, or give a title, more than they say which place it is. */
+export const GENERIC_WORDS = [
+  ...STREET_TYPES,
   // Settlements
   'ciudad ciutat city town stadt pueblo poble village dorf capital',
-  'centro centre center zentrum downtown innenstadt stadtzentrum stadtmitte',
+  'centro centre center zentrum downtown innenstadt stadtzentrum stadtmitte altstadt',
+  'casco',
   'barrio barri bo barriada quarter district viertel',
   'isla illa island insel',
   // Lodging
@@ -98,11 +101,13 @@ export const GENERIC_WORDS = [
 
 /** Translations and other spellings of the words that names are made of. */
 export const NAME_WORDS = [
+  'ronda rda',
   'norte nord north',
   'sur sud south sued',
   'oeste oest west',
   'este east ost',
   'viejo vieja vell vella old antiguo antigua antic alt',
+  'historico historic',
   'nuevo nueva nou nova new',
   'mayor major',
   'real reial royal',

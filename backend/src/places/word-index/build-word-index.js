@@ -12,7 +12,7 @@ export const MAX_WORDS_IN_NAME = 24;
 /**
  * Everything that a search reads, as typed arrays. `places` come most important first, each with
  * `{ names, category, importance, lat, lng, municipality, zone }`. A zone is a list of numbers of
- * `localities`, and a locality is `{ names, isRegion }`.
+ * `localities`, and a locality is `{ names }`.
  */
 export function buildWordIndex({ places, localities, zones }) {
   const dictionary = new Numbering();
@@ -53,10 +53,10 @@ export function buildWordIndex({ places, localities, zones }) {
     ...buildTrie(words),
     ...{ wordWeights, postingStarts, postings, placeStarts, placeWords },
     ...{ localityStarts, localityWords, zoneStarts, zoneLocalities },
-    localityIsRegion: Uint8Array.from(localities, ({ isRegion }) => (isRegion ? 1 : 0)),
+
     categories: column(Uint8Array, ({ category }) => category.id),
     importances: column(Uint8Array, ({ importance }) => importance * IMPORTANCE_STEPS),
-    municipalities: column(Uint16Array, ({ municipality }) => municipality),
+    municipalities: column(Uint32Array, ({ municipality }) => municipality),
     zones: column(Uint32Array, ({ zone }) => zone),
     latE7: column(Int32Array, ({ lat }) => Math.round(lat * 1e7)),
     lngE7: column(Int32Array, ({ lng }) => Math.round(lng * 1e7)),

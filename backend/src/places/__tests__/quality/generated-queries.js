@@ -1,0 +1,57 @@
+import { metresBetween } from '@taxi-request/common';
+import { groupBy } from '../../lists.js';
+import { kindOfWord, meaningOf } from '../../text/vocabulary.js';
+import { toWords } from '../../text/words.js';
+import { mangle } from './manglings.js';
+
+// Drawn evenly from this list, which is roughly how often a taxi is called to each.
+const KINDS =
+  'hotel hotel hotel address address street street town beach sight station venue'.split(' ');
+const ALWAYS_WITH_TOWN = ['address', 'street', 'venue'];
+const SAME_SPOT_METRES = 150;
+
+const distinctiveWords = ({ label }) =>
+  meaningOf(toWords(label))
+    .filter((word) => kindOfWord(word) === 'distinctive')
+    .sort()
+    .join(' ');
+
+/**
+ * Samples the places of the service areas and mangles their names: `{ query, near, isWanted }`.
+ * A sample is passed over as ambiguous when another place has the same distinctive words, in the
+ * same town if the query names the town, or else in any service area.
+ */
+export function generateQueries(places, { records, random, count }) {
+  const served = places.filter(({ municipality }) => records.areaOf(municipality));
+  const byKind = groupBy(served, ({ kind }) => kind);
+  byKind.set(
+    'address',
+    byKind.get('street').filter((street) => street.houses().length > 0),
+  );
+  const kinds = KINDS.filter((kind) => byKind.get(kind)?.length > 0);
+  const namesakes = groupBy(served, distinctiveWords);
+
+  const queries = [];
+  while (queries.length < count) {
+    const kind = random.pick(kinds);
+    const place = random.pick(byKind.get(kind));
+    const namesTown = ALWAYS_WITH_TOWN.includes(kind) || (kind !== 'town' && random.next() < 0.5);
+    const key = distinctiveWords(place);
+    const isRival = (other) => other !== place && (!namesTown || other.town === place.town);
+    if (!key || namesakes.get(key).some(isRival)) continue;
+
+    const wanted = kind === 'address' ? random.pick(place.houses()) : place;
+    const town = namesTown ? random.pick([' ', ', ']) + place.town.split('/').at(-1) : '';
+    queries.push({
+      query: mangle(wanted.label, random) + town,
+      near: random.next() < 0.5 ? records.areaOf(place.municipality).centre : undefined,
+      wanted,
+      isWanted: (result) =>
+        result.placeId === wanted.placeId ||
+        (result.kind === wanted.kind &&
+          result.label === wanted.label &&
+          metresBetween(result, wanted) <= SAME_SPOT_METRES),
+    });
+  }
+  return queries;
+}

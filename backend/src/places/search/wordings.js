@@ -1,0 +1,65 @@
+import { houseCodeOf } from '../text/house-number.js';
+import { isStreetType, weightOf, WEIGHTS } from '../text/vocabulary.js';
+import { findPrefix, findWord } from '../word-index/trie.js';
+import { usesOf } from '../word-index/uses.js';
+import { WORDING } from './costs.js';
+
+/** Each word of a query is one bit of a signed 16-bit mask. */
+export const MAX_QUERY_WORDS = 15;
+
+const SHORTEST_GLUED_WORD = 5;
+
+/**
+ * The ways to take a parsed query, as `{ words, cost }`, the plain one first. A word is
+ * `{ text, isAside }`: an aside stands between commas, as the district of a pasted address does.
+ */
+export function wordingsOf(parts, index) {
+  const wordings = [wording(parts, 0)];
+
+  const street = parts.findIndex(isStreetAddress);
+  if (street > 0 && !isStreetAddress(parts[0])) {
+    // "Hotel X, Calle Y 4, Town": the map may know only the hotel, or only the address.
+    const isOfStreet = (part, at) => at === street || (at > street && part.every(houseCodeOf));
+    wordings.push(
+      wording(
+        parts.filter((part, at) => !isOfStreet(part, at)),
+        0,
+      ),
+      wording(parts.slice(street), WORDING.addressOnly),
+    );
+  }
+
+  const last = parts.flat().at(-1);
+  const unglued = parts.map((part) => part.flatMap((word) => unglue(word, word === last, index)));
+  if (unglued.flat().length > parts.flat().length) wordings.push(wording(unglued, WORDING.unglued));
+  return wordings;
+}
+
+const isStreetAddress = (part) =>
+  part.length > 1 && (isStreetType(part[0]) || houseCodeOf(part.at(-1)) > 0);
+
+function wording(parts, cost) {
+  const words = parts.flatMap((part, at) =>
+    part.map((text) => ({ text, isAside: at > 0 && at < parts.length - 1 })),
+  );
+  const kept =
+    words.length > MAX_QUERY_WORDS
+      ? words.filter(({ text }) => weightOf(text) > WEIGHTS.filler)
+      : words;
+  return { words: kept.slice(0, MAX_QUERY_WORDS), cost };
+}
+
+/** "Siampark" as "siam park": an unknown word, cut where both halves are most used on the map. */
+function unglue(word, mayBeUnfinished, index) {
+  const isKnown = mayBeUnfinished ? findPrefix(index, word) : findWord(index, word);
+  if (isKnown || word.length < SHORTEST_GLUED_WORD || /\d/.test(word)) return [word];
+  const usesOfHalf = (text) =>
+    text.length > 2 || weightOf(text) === WEIGHTS.filler ? usesOf(index, text) : 0;
+  let best = { halves: [word], uses: 0 };
+  for (let at = 1; at < word.length - 1; at++) {
+    const halves = [word.slice(0, at), word.slice(at)];
+    const uses = usesOfHalf(halves[0]) * usesOfHalf(halves[1]);
+    if (uses > best.uses) best = { halves, uses };
+  }
+  return best.halves;
+}
