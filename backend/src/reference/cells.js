@@ -103,7 +103,8 @@ function decimal({ min, max, places, shownPlaces = 0, unit = /^$/ }) {
   return {
     read(cell) {
       const digits = cell.replace(unit, '').trim().replace('−', '-').replace(',', '.');
-      if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(digits)) throw new CellError('is not a number');
+      if (!/^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(digits))
+        throw new CellError('is not a number');
       const exact = Number(digits);
       if (exact < min || exact > max) throw new CellError(`is not between ${min} and ${max}`);
 

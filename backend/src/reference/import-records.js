@@ -9,7 +9,7 @@ import { keyOf } from './tables.js';
 
 /**
  * Merges CSV text into a table, all or nothing. Records that the file does not name stay as they are.
- * Gives `{ changes: [{ key, before, after }], unchanged, warnings }`, where `before` is null for an
+ * Gives `{ changes: [{ key, before, after }], unchanged, notInFile, warnings }`, where `before` is null for an
  * added record and `after` for a removed one.
  */
 export async function importRecords({ db, clock }, table, csv, { dryRun, acceptUnusual } = {}) {
@@ -31,7 +31,12 @@ export async function importRecords({ db, clock }, table, csv, { dryRun, acceptU
       warnings.unshift(`Unknown columns were ignored: ${ignoredColumns.join(', ')}.`);
 
     if (!dryRun) await saveEntries(connection, entries, now);
-    return { changes, unchanged: rows.length - changes.length, warnings };
+    const named = new Set(rows.map(({ key }) => key));
+    const notInFile = stored.filter(
+      ({ tableName, recordKey, record }) =>
+        tableName === table.name && record && !named.has(recordKey),
+    ).length;
+    return { changes, unchanged: rows.length - changes.length, notInFile, warnings };
   }
 
   return dryRun ? merge(db) : changeRecords(db, merge);
@@ -46,7 +51,7 @@ function findChanges(table, stored, rows) {
   const unknown = rows.filter(({ key, remove }) => remove && !existing.has(key));
   if (unknown.length > 0) {
     throw refuseFile(
-      unknown.map(({ number, key }) => `Row ${number}: there is no "${key}" to remove.`),
+      unknown.map(({ number, key }) => `Row ${number}: There is no "${key}" to remove.`),
     );
   }
 

@@ -3,6 +3,7 @@ import { refuseFile } from './refuse-file.js';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const MAX_ROWS = 50_000;
+const MAX_ROW_CHARACTERS = 50_000;
 const MAX_ROWS_ABOVE_HEADER = 30;
 const HEADER_SEARCH_CHARACTERS = 20_000;
 
@@ -70,12 +71,19 @@ function parseRows(csv, delimiter) {
   }
 
   try {
-    return parse(csv, { ...CSV_OPTIONS, delimiter, on_record: toRow });
+    return parse(csv, {
+      ...CSV_OPTIONS,
+      delimiter,
+      max_record_size: MAX_ROW_CHARACTERS,
+      on_record: toRow,
+    });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw refuseFile(
-      `Row ${error.records + error.empty_lines + 1}: a quotation mark is stray or never closed.`,
-    );
+    const cause =
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? `It is over ${MAX_ROW_CHARACTERS} characters long, or a quotation mark is never closed.`
+        : 'A quotation mark is stray or never closed.';
+    throw refuseFile(`Row ${error.records + error.empty_lines + 1}: ${cause}`);
   }
 }
 

@@ -20,7 +20,7 @@ export function listReport(table, records) {
   ]);
 }
 
-export function importReport(table, { changes, unchanged, warnings }, { dryRun }) {
+export function importReport(table, { changes, unchanged, notInFile, warnings }, { dryRun }) {
   const added = changes.filter(({ before }) => !before).length;
   const removed = changes.filter(({ after }) => !after).length;
   const counts = `${added} added, ${changes.length - added - removed} changed, ${removed} removed, ${unchanged} unchanged.`;
@@ -30,6 +30,10 @@ export function importReport(table, { changes, unchanged, warnings }, { dryRun }
     .flatMap((change) => describeChange(table, change));
   if (changes.length > MAX_CHANGES_SHOWN)
     lines.push(`…and ${changes.length - MAX_CHANGES_SHOWN} more.`);
+  if (notInFile > 0)
+    lines.push(
+      `Kept, as the file does not name them: ${notInFile}. To remove a record, put yes in its remove column.`,
+    );
   lines.push(...warnings.slice(0, MAX_CHANGES_SHOWN).map((warning) => `Warning: ${warning}`));
   lines.push(dryRun ? `Dry run, nothing saved: ${counts}` : `Imported ${table.name}: ${counts}`);
   return lines.map(printable).join('\n');

@@ -52,6 +52,17 @@ test("each table's export imports as no change", async (t) => {
   }
 });
 
+test('a record is removed by its remove column, not by leaving it out', async (t) => {
+  const { run, file } = await openBackOffice(t);
+  const [header, firstRow] = (await run('holidays', 'export')).split('\r\n');
+  writeFileSync(file, `${header}\n${firstRow}yes`);
+
+  const report = await run('holidays', 'import', file);
+  assert.match(report, /^- alicante 2026-10-09\nKept, as the file does not name them: 9\./);
+  assert.doesNotMatch(await run('holidays', 'list'), /alicante/);
+  assert.match(await run('holidays', 'list'), /tenerife/);
+});
+
 test('an export does not overwrite a file unasked', async (t) => {
   const { run, file } = await openBackOffice(t);
   writeFileSync(file, 'an afternoon of edits');

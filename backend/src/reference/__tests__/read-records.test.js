@@ -126,7 +126,7 @@ describe('a file is refused, with the row and the cause, for', () => {
       toCsv('tariffs', [day, { ...day, perKm: 1.1 }]),
       /Row 3: It differs from row 2/,
     ],
-    ['an unclosed quotation mark', `${dayCsv}\r\n"ibiza;day`, /Row 4: a quotation mark/],
+    ['an unclosed quotation mark', `${dayCsv}\r\n"ibiza;day`, /Row 4: A quotation mark/],
     ['a row cut short', dayCsv.slice(0, dayCsv.indexOf('1,05') + 3), /Row 2: perWaitHour is empty/],
     [
       'a header sorted to the bottom',
@@ -138,6 +138,7 @@ describe('a file is refused, with the row and the cause, for', () => {
       `Tarifas\n\n${dayCsv.replace('1,05', '?')}`,
       /Row 4: perKm/,
     ],
+    ['an endless row', dayCsv + 'mon '.repeat(20_000), /Row 3: It is over 50000 characters/],
     ['a workbook', 'PK\x03\x04\x14\x00', /save it as CSV/],
     ['nothing at all', '', /No header row/],
   ];
