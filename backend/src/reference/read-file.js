@@ -7,9 +7,10 @@ import { refuseFile } from './refuse-file.js';
 const MAX_MEGABYTES = 5;
 const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
 
-/** The encodings in which Excel saves text in Spain. */
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
-const ANSI = 'windows-1252';
+// Spanish Excel saves either Unicode or its own code page, which a few accents cannot identify.
+const UNICODE_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
+const SPANISH_CODE_PAGE = 'windows-1252';
+const SURE_PERCENT = 80;
 
 /** The text of a file that an operator saved. Nothing past the size limit is read. */
 export async function readTextFile(file) {
@@ -22,6 +23,6 @@ export async function readTextFile(file) {
 
   const match = chardet
     .analyse(bytes)
-    .find(({ name, confidence }) => ENCODINGS.includes(name) && confidence >= 80);
-  return iconv.decode(bytes, match?.name ?? ANSI);
+    .find(({ name, confidence }) => UNICODE_ENCODINGS.includes(name) && confidence >= SURE_PERCENT);
+  return iconv.decode(bytes, match?.name ?? SPANISH_CODE_PAGE);
 }
