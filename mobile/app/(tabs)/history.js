@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { HistoryScreen as default } from '@/screens/history/history-screen';

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { ChatScreen as default } from '@/screens/chat/chat-screen';

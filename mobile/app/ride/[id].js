@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { RideScreen as default } from '@/screens/ride/ride-screen';

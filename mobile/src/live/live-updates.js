@@ -1,4 +1,45 @@
+import { useEffect } from 'react';
+import { changeDriverProfile, useDriverProfile } from '@/api/driver';
+import { trackDriver, useTracking } from '@/location/driver-tracking';
+import { watchAppInFront } from '@/state/app-in-front';
+import { useConnection } from '@/state/connection';
+import { useActiveRide } from '@/state/rides';
+import { useSession, useUser } from '@/state/session';
+import { live } from './live-connection';
+import { catchUp, serverEvents } from './server-events';
+import { useFollowRide } from './use-follow-ride';
+
+function stayConnected(token) {
+  live.open({ token, events: serverEvents, catchUp });
+  const endings = [
+    watchAppInFront((inFront) => inFront && live.renew()),
+    useConnection.subscribe((now, before) => now.offline !== before.offline && live.renew()),
+    live.close,
+  ];
+  return () => endings.forEach((end) => end());
+}
+
 /** Mounted for as long as a user is signed in. */
 export function LiveUpdates() {
+  const token = useSession((session) => session.token);
+  useEffect(() => (token ? stayConnected(token) : undefined), [token]);
+  useFollowRide();
+  return useUser()?.role === 'driver' && <DriverTracking />;
+}
+
+function DriverTracking() {
+  const online = Boolean(useDriverProfile().data?.online);
+  const inRide = Boolean(useActiveRide());
+  const working = online || inRide;
+  useEffect(() => (working ? trackDriver() : undefined), [working]);
+
+  // Every failed attempt is a new `problem`, so a change that does not get through is made again.
+  const problem = useTracking((tracking) => tracking.problem);
+  useEffect(() => {
+    if (online && problem?.code === 'location_denied') {
+      changeDriverProfile({ online: false }).catch(() => {});
+    }
+  }, [online, problem]);
+
   return null;
 }

@@ -1,4 +1,6 @@
 // Stands in for expo-location. Permission is denied until a test places the device.
+import { runningTasks } from './fake-task-manager';
+
 let position;
 
 /** Grants permission at `{ lat, lng }`; null denies it again. */
@@ -13,3 +15,5 @@ export const ActivityType = { AutomotiveNavigation: 2 };
 export const requestForegroundPermissionsAsync = jest.fn(permission);
 export const getForegroundPermissionsAsync = jest.fn(permission);
 export const getCurrentPositionAsync = jest.fn(async () => position);
+export const startLocationUpdatesAsync = async (task, options) => runningTasks.set(task, options);
+export const stopLocationUpdatesAsync = async (task) => runningTasks.delete(task);

@@ -4,6 +4,7 @@ import { queryClient } from '@/api/query-client';
 import { useConnection } from '@/state/connection';
 import { endSession, setLanguage } from '@/state/session';
 import { placeDevice } from './fake-location';
+import { socketServer } from './fake-socket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -17,6 +18,9 @@ jest.mock(
 );
 jest.mock('react-native-maps', () => require('./fake-maps'));
 jest.mock('expo-location', () => require('./fake-location'));
+jest.mock('expo-task-manager', () => require('./fake-task-manager'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('socket.io-client', () => require('./fake-socket'));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
@@ -39,6 +43,7 @@ afterEach(() => {
   endSession();
   setLanguage('en');
   placeDevice(null);
+  socketServer.reset();
   queryClient.clear();
   useConnection.setState(useConnection.getInitialState());
 });

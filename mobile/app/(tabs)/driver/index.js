@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { DriverHomeScreen as default } from '@/screens/driver/driver-home-screen';

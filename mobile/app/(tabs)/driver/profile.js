@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { DriverProfileScreen as default } from '@/screens/driver/driver-profile-screen';

@@ -1,0 +1,78 @@
+import { DURATIONS } from '@taxi-request/common';
+import { changeDriverProfile, loadDriverProfile, sendPosition } from '@/api/driver';
+import { loadActiveRide } from '@/api/rides';
+import { createUserStore } from '@/state/user-store';
+import { startBackgroundTracking, stopBackgroundTracking } from './background-tracking';
+import { locateDevice, locateQuietly } from './device-location';
+
+/** `problem` is the LocationError of the last attempt; `frontOnly`, that another app would stop it. */
+export const useTracking = createUserStore({ problem: null, frontOnly: false });
+
+const setProblem = (problem) => useTracking.setState({ problem });
+
+/** Resolves to the position, or notes the problem and resolves to null. */
+async function findPosition(locate) {
+  try {
+    const point = await locate();
+    setProblem(null);
+    return point;
+  } catch (problem) {
+    setProblem(problem);
+    return null;
+  }
+}
+
+/** A position that does not arrive is not sent again: the next one replaces it. */
+async function report(point) {
+  await sendPosition(point).catch(async ({ code }) => {
+    if (code === 'driver_offline')
+      await Promise.allSettled([loadDriverProfile(), loadActiveRide()]);
+  });
+}
+
+/** Goes online only with permission and a first position in hand. */
+export async function goOnline() {
+  const point = await findPosition(locateDevice);
+  if (!point) return;
+  await changeDriverProfile({ online: true });
+  await report(point);
+}
+
+export async function goOffline() {
+  await changeDriverProfile({ online: false });
+  setProblem(null);
+}
+
+/** Reports the position now and every few seconds, moving or not, until the returned function is called. */
+export function trackDriver() {
+  let stopped = false;
+  let inBackgroundToo = false;
+  let timer;
+
+  async function extendToBackground() {
+    inBackgroundToo = await startBackgroundTracking();
+    if (stopped) await stopBackgroundTracking();
+    else useTracking.setState({ frontOnly: !inBackgroundToo });
+  }
+
+  async function reportOnce(locate) {
+    const point = await findPosition(locate);
+    if (!point || stopped) return;
+    await Promise.all([report(point), inBackgroundToo || extendToBackground()]);
+  }
+
+  async function beat(locate) {
+    const nextAt = Date.now() + DURATIONS.positionIntervalMs;
+    await reportOnce(locate);
+    if (!stopped) timer = setTimeout(() => beat(locateQuietly), nextAt - Date.now());
+  }
+
+  // A permission given "only this time" has lapsed when the app is opened again.
+  beat(locateDevice);
+
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    stopBackgroundTracking();
+  };
+}

@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Power from 'lucide-react-native/icons/power';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { Screen } from '@/components/screen';
+import { StatusPill } from '@/components/status-pill';
+import { goOffline, goOnline, useTracking } from '@/location/driver-tracking';
+import { useActiveRide } from '@/state/rides';
+import { ActiveRideBanner } from '../ride/active-ride-banner';
+import { LocationBanner } from './location-banner';
+import { OfferList } from './offer-list';
+import { ProfileGate } from './profile-gate';
+import { StandingBanner, obstacleFor } from './standing-banner';
+import { SwitchRow } from './switch-row';
+
+export function DriverHomeScreen() {
+  const { t } = useTranslation();
+  const inRide = Boolean(useActiveRide());
+  const title = t('driver.home.title');
+  const verified = <StatusPill icon={BadgeCheck} tone="success" label={t('driver.verified')} />;
+  return (
+    <ProfileGate title={title}>
+      {(profile) => {
+        const obstacle = obstacleFor(profile);
+        return (
+          <Screen title={title} action={profile.verification === 'verified' && verified}>
+            {obstacle && <StandingBanner obstacle={obstacle} />}
+            <OnlineSwitch online={profile.online} disabled={Boolean(obstacle)} />
+            <LocationBanner />
+            <ActiveRideBanner />
+            {profile.online && !inRide && <OfferList />}
+          </Screen>
+        );
+      }}
+    </ProfileGate>
+  );
+}
+
+function OnlineSwitch({ online, disabled }) {
+  const { t } = useTranslation();
+  const frontOnly = useTracking((tracking) => tracking.frontOnly);
+  const { mutate, isPending, error, variables } = useMutation({
+    mutationFn: (wanted) => (wanted ? goOnline() : goOffline()),
+  });
+
+  function hint() {
+    if (online) return frontOnly ? t('driver.home.onlineInFront') : t('driver.home.online');
+    return isPending ? t('driver.home.locating') : t('driver.home.offline');
+  }
+
+  return (
+    <>
+      <Card>
+        <SwitchRow
+          icon={Power}
+          label={t('driver.home.switch')}
+          hint={hint()}
+          value={online}
+          disabled={disabled || isPending}
+          onChange={mutate}
+        />
+      </Card>
+      <ErrorBanner error={error} onRetry={() => mutate(variables)} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useMutation } from '@tanstack/react-query';
+import { driverDetailsSchema } from '@taxi-request/common';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changeDriverProfile } from '@/api/driver';
+import { Banner, ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { Screen } from '@/components/screen';
+import { useSchemaForm } from '@/forms/use-schema-form';
+import { LicenceCard, PaymentCard, StandingCard, VehicleCard } from './profile-cards';
+import { ProfileGate } from './profile-gate';
+
+const VERIFIED_FIELDS = ['licenceNumber', 'municipality', 'vehiclePlate'];
+
+const formSchema = driverDetailsSchema.refine(
+  ({ acceptsCash, acceptsCard }) => acceptsCash || acceptsCard,
+  { path: ['acceptsCard'] },
+);
+
+const detailsOf = (profile) =>
+  Object.fromEntries(Object.keys(driverDetailsSchema.shape).map((name) => [name, profile[name]]));
+
+const undoesVerification = (profile, details) =>
+  profile.verification === 'verified' &&
+  VERIFIED_FIELDS.some((name) => details[name] !== profile[name]);
+
+export function DriverProfileScreen() {
+  const { t } = useTranslation();
+  return (
+    <ProfileGate title={t('driver.profile.title')}>
+      {(profile) => <ProfileForm profile={profile} />}
+    </ProfileGate>
+  );
+}
+
+function ProfileForm({ profile }) {
+  const { t } = useTranslation();
+  const [unconfirmed, setUnconfirmed] = useState(null);
+  const { control, handleSubmit, reset, formState } = useSchemaForm(formSchema, {
+    defaultValues: detailsOf(profile),
+  });
+  const saving = useMutation({
+    mutationFn: changeDriverProfile,
+    onMutate: () => setUnconfirmed(null),
+    onSuccess: (saved) => reset(detailsOf(saved)),
+  });
+  const save = handleSubmit((details) =>
+    undoesVerification(profile, details) ? setUnconfirmed(details) : saving.mutate(details),
+  );
+
+  const footer = formState.isDirty ? (
+    <>
+      <ErrorBanner error={saving.error} />
+      <Button
+        label={saving.error ? t('common.retry') : t('common.save')}
+        busy={saving.isPending}
+        onPress={save}
+      />
+    </>
+  ) : (
+    saving.isSuccess && (
+      <Banner role="status" icon={CircleCheck} tone="success" text={t('driver.profile.saved')} />
+    )
+  );
+
+  return (
+    <Screen
+      title={t('driver.profile.title')}
+      subtitle={t('driver.profile.subtitle')}
+      footer={footer}
+    >
+      <StandingCard profile={profile} />
+      <LicenceCard control={control} />
+      <VehicleCard control={control} />
+      <PaymentCard control={control} />
+      {unconfirmed && (
+        <ConfirmDialog
+          title={t('driver.profile.reverify.title')}
+          text={t('driver.profile.reverify.text')}
+          confirmLabel={t('driver.profile.reverify.confirm')}
+          onConfirm={() => saving.mutate(unconfirmed)}
+          onCancel={() => setUnconfirmed(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAcceptOffer, useDismissOffer } from '@/api/driver';
+import { ErrorBanner } from '@/components/banner';
+import { Button, IconButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { Text } from '@/components/text';
+import { layout } from '@/design/layout';
+import { radius, size, tint } from '@/design/tokens';
+import { useFormat } from '@/i18n/format';
+import { TripSummary } from '../ride/trip-summary';
+
+/** One request. Once closed it keeps its size, and says why in place of its buttons. */
+export function OfferCard({ offer, closedBecause, leading }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card testID="offer" highlighted={leading}>
+      <View accessible>
+        <Text variant="title" figures>
+          {t('rides.approximately', { fare: format.fare(offer) })}
+        </Text>
+        <Text variant="label" tone="accent">
+          {[
+            t('driver.offers.away', { distance: format.distance(offer.pickupDistanceKm) }),
+            offer.pickupMunicipality,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      </View>
+      <TripSummary trip={offer} passengers={offer.passengers} />
+      {closedBecause ? (
+        <View role="alert" style={styles.closed}>
+          <Text variant="strong" tone="warning">
+            {t(`driver.offers.closed.${closedBecause}`)}
+          </Text>
+        </View>
+      ) : (
+        <OfferActions offer={offer} leading={leading} />
+      )}
+    </Card>
+  );
+}
+
+function OfferActions({ offer, leading }) {
+  const { t } = useTranslation();
+  const acceptance = useAcceptOffer(offer);
+  const dismissal = useDismissOffer(offer);
+  const latest = acceptance.submittedAt > dismissal.submittedAt ? acceptance : dismissal;
+  return (
+    <>
+      <View style={layout.row}>
+        <IconButton
+          tall
+          icon={X}
+          label={t('driver.offers.dismiss')}
+          disabled={latest.isPending}
+          onPress={dismissal.mutate}
+        />
+        <Button
+          variant={leading ? 'primary' : 'secondary'}
+          label={t('driver.offers.accept')}
+          busy={acceptance.isPending}
+          style={layout.fill}
+          onPress={acceptance.mutate}
+        />
+      </View>
+      <ErrorBanner error={latest.error} onRetry={latest.mutate} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  closed: {
+    minHeight: size.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: tint('warning', 0.1),
+  },
+});

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { hasReadableChat } from '@/api/chat';
+import { useRepeatRequest } from '@/api/rides';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { ListRow } from '@/components/list-row';
+import { Text } from '@/components/text';
+import { layout } from '@/design/layout';
+import { useFormat } from '@/i18n/format';
+import { goBack } from '@/navigation/go-back';
+import { draftTrip } from '@/state/trip-draft';
+import { openChat } from './message-button';
+import { PersonRow } from './person-row';
+import { RideFrame } from './ride-frame';
+import { cancelReasonText } from './ride-status';
+import { TaxiDetails } from './taxi-details';
+import { Timeline } from './timeline';
+import { RideSummary } from './trip-summary';
+
+/** How a ride ended and what it was: shown when it ends, and again from History. */
+export function EndedRideScreen({ ride, role }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isPassenger = role === 'passenger';
+  const isExpired = ride.status === 'expired';
+  const explanation = isExpired ? expiryAdvice(t, ride) : cancelReasonText(t, ride);
+  const wasLeftWithoutTaxi = isPassenger && (isExpired || ride.status === 'cancelled_driver');
+
+  const footer = wasLeftWithoutTaxi ? (
+    <RepeatActions ride={ride} label={isExpired ? t('common.retry') : t('rides.ended.another')} />
+  ) : (
+    <Button label={t('rides.ended.done')} onPress={goBack} />
+  );
+
+  return (
+    <RideFrame ride={ride} role={role} subtitle={format.dateTime(ride.createdAt)} footer={footer}>
+      {!!explanation && <Text tone="soft">{explanation}</Text>}
+      {ride.status === 'completed' && <Timeline ride={ride} />}
+      <Divider />
+      <RideSummary ride={ride} />
+      {!!ride.acceptedAt && (
+        <>
+          <Divider />
+          {isPassenger ? (
+            <TaxiDetails driver={ride.driver} />
+          ) : (
+            <PersonRow person={ride.passenger} detail={t('driver.trip.passenger')} />
+          )}
+        </>
+      )}
+      {hasReadableChat(ride) && (
+        <ListRow
+          icon={MessageCircle}
+          title={t('rides.ended.chat')}
+          subtitle={t('rides.ended.chatHint')}
+          onPress={() => openChat(ride)}
+        />
+      )}
+    </RideFrame>
+  );
+}
+
+const expiryAdvice = (t, { quote }) =>
+  quote.pickup.isAirport ? t('rides.ended.expiredAtAirport') : t('rides.ended.expiredInTown');
+
+function RepeatActions({ ride, label }) {
+  const { t } = useTranslation();
+  const { mutate, isPending, error } = useRepeatRequest(ride, {
+    // A new price is shown before anything is sent on it.
+    onError({ code }) {
+      if (code !== 'quote_expired' && code !== 'quote_outdated') return;
+      const { quote, passengers, note } = ride;
+      const { pickup, destination } = quote;
+      draftTrip({ pickup, destination, passengers, note: note ?? '' });
+      router.replace('/quote');
+    },
+  });
+  return (
+    <>
+      <ErrorBanner error={error} />
+      <View style={layout.row}>
+        <Button variant="secondary" label={t('common.back')} onPress={goBack} />
+        <Button label={label} busy={isPending} style={layout.fill} onPress={mutate} />
+      </View>
+    </>
+  );
+}

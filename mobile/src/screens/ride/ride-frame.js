@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BackButton } from '@/components/back-button';
+import { IconCircle } from '@/components/icon';
+import { MapScreen } from '@/components/map-screen';
+import { Heading, Text } from '@/components/text';
+import { layout } from '@/design/layout';
+import { STATUS_LOOKS, nextStop, statusHeadline } from './ride-status';
+
+const MAP_SHARE = 0.32;
+
+/** A ride on the map, following the taxi, over a panel that starts with its status. */
+export function RideFrame({ ride, role, subtitle, action, footer, children }) {
+  const { t } = useTranslation();
+  const { quote, driverPosition: taxi } = ride;
+  const map = {
+    // Deleting the passenger's account takes the line away.
+    route: quote.routePolyline ? quote : undefined,
+    pickup: quote.pickup,
+    destination: quote.destination,
+    taxi,
+    focus: taxi ? { points: [taxi, quote[nextStop(ride)]] } : undefined,
+  };
+  const overlay = (
+    <>
+      <BackButton />
+      {action}
+    </>
+  );
+  return (
+    <MapScreen map={map} mapShare={MAP_SHARE} overlay={overlay} footer={footer}>
+      <View style={layout.row}>
+        <IconCircle {...STATUS_LOOKS[ride.status]} />
+        <View style={layout.fill}>
+          <Heading level={1} aria-live="polite">
+            {statusHeadline(t, ride, role)}
+          </Heading>
+          {!!subtitle && <Text tone="soft">{subtitle}</Text>}
+        </View>
+      </View>
+      {children}
+    </MapScreen>
+  );
+}

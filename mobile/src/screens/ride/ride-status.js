@@ -1,0 +1,51 @@
+import { SYSTEM_CANCEL_REASONS } from '@taxi-request/common';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Radar from 'lucide-react-native/icons/radar';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+
+const ON_THE_WAY = { icon: CarTaxiFront, tone: 'accent' };
+const CANCELLED = { icon: CircleX, tone: 'danger' };
+
+export const STATUS_LOOKS = {
+  searching: { icon: Radar, tone: 'accent' },
+  accepted: ON_THE_WAY,
+  arriving: ON_THE_WAY,
+  arrived: { icon: MapPin, tone: 'success' },
+  in_progress: { icon: Navigation, tone: 'accent' },
+  completed: { icon: CircleCheck, tone: 'success' },
+  expired: { icon: TimerOff, tone: 'warning' },
+  cancelled_passenger: CANCELLED,
+  cancelled_driver: CANCELLED,
+};
+
+// The server moves on from `accepted` within the same transaction.
+const worded = (status) => (status === 'accepted' ? 'arriving' : status);
+
+/** The status in a word or two, for a pill. */
+export const statusLabel = (t, { status }) => t(`rides.status.${worded(status)}`);
+
+/** The status as a heading, from one role's side. */
+export function statusHeadline(t, ride, role) {
+  if (systemReasonOf(ride)) return t('rides.endedBySystem.title');
+  return t(`rides.headline.${role}.${worded(ride.status)}`);
+}
+
+const systemReasonOf = ({ cancelReason }) =>
+  Object.keys(SYSTEM_CANCEL_REASONS).find((name) => SYSTEM_CANCEL_REASONS[name] === cancelReason);
+
+/** Why a ride was cancelled, if anyone said. */
+export function cancelReasonText(t, ride) {
+  const systemReason = systemReasonOf(ride);
+  if (systemReason) return t(`rides.endedBySystem.${systemReason}`);
+  return ride.cancelReason && t('rides.reasonGiven', { reason: ride.cancelReason });
+}
+
+/** Where the taxi is heading: `pickup` or `destination`. */
+export const nextStop = ({ status }) => (status === 'in_progress' ? 'destination' : 'pickup');
+
+/** The passenger for a driver, and the driver for a passenger. Null if there is none, or no longer. */
+export const otherParty = (ride, role) => (role === 'driver' ? ride.passenger : ride.driver);
