@@ -6,6 +6,9 @@ import { Refusal } from './refusal.js';
 
 export const PROJECT_ROOT = path.resolve(import.meta.dirname, '..', '..');
 
+/** Where `.env` and a relative `DATA_DIR` are. An installed package keeps them outside its own folder. */
+const homeDir = (variables) => variables.TAXI_REQUEST_HOME ?? PROJECT_ROOT;
+
 const commaList = (item) =>
   z
     .string()
@@ -72,7 +75,7 @@ export function parseSettings(variables) {
   const unsafe = production ? unsafeInProduction(environment) : [];
   if (unsafe.length > 0) refuse(unsafe);
 
-  const dataDir = path.resolve(PROJECT_ROOT, environment.DATA_DIR);
+  const dataDir = path.resolve(homeDir(given), environment.DATA_DIR);
   return {
     production,
     port: environment.PORT,
@@ -92,7 +95,7 @@ export function parseSettings(variables) {
 
 /** The settings of this process: its environment, then the project's `.env` file. */
 export function loadSettings() {
-  const envFile = path.join(PROJECT_ROOT, '.env');
+  const envFile = path.join(homeDir(process.env), '.env');
   if (existsSync(envFile)) process.loadEnvFile(envFile);
   return parseSettings(process.env);
 }

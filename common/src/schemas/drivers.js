@@ -5,7 +5,10 @@ import { passengersSchema, tripSchema } from './quotes.js';
 
 const vehicleText = typedText(LIMITS.vehicleFieldLength).min(1);
 
-/** What a driver edits. Changing the licence, its municipality or the plate needs verifying again. */
+/** What the operator checks against the licence, so changing one needs verifying again. */
+export const VERIFIED_FIELDS = ['licenceNumber', 'municipality', 'vehiclePlate'];
+
+/** What a driver edits. */
 export const driverDetailsSchema = z.object({
   licenceNumber: vehicleText,
   municipality: vehicleText,

@@ -1,0 +1,49 @@
+import { eraseDeletedRows } from '../db/open-database.js';
+import { anonymiseQuotes } from '../quotes/anonymise.js';
+import { activeRideRefusal, findActiveRide, userColumn } from '../rides/ride-store.js';
+import { forgetAttempts } from './password-throttle.js';
+import { updateUser, withUserLocked } from './users.js';
+
+const TABLES_BY_USER = ['sessions', 'favourites', 'photos', 'drivers'];
+
+const RIDE_COLUMNS_BY_ROLE = {
+  passenger: { note: null, pickupLat: null, pickupLng: null },
+  driver: { taxi: null },
+};
+
+async function anonymiseRides(trx, user) {
+  const isTheirs = [userColumn(user), '=', user.id];
+  const theirRides = trx
+    .selectFrom('rides')
+    .select('id')
+    .where(...isTheirs);
+  // The other side's words go too: they may hold this person's name or address.
+  await trx.deleteFrom('messages').where('rideId', 'in', theirRides).execute();
+  await trx
+    .updateTable('rides')
+    .set({ ...RIDE_COLUMNS_BY_ROLE[user.role], cancelReason: null })
+    .where(...isTheirs)
+    .execute();
+  await trx.deleteFrom('offers').where('driverId', '=', user.id).execute();
+}
+
+/** Removes all that identifies a person. Their rides stay, town to town, in the other side's history. */
+export async function deleteAccount({ db, clock, live }, caller) {
+  await withUserLocked(db, caller.id, async (trx, user) => {
+    if (await findActiveRide(trx, user)) throw activeRideRefusal();
+    await anonymiseRides(trx, user);
+    await anonymiseQuotes(trx, user.id);
+    await forgetAttempts(trx, user.email);
+    for (const table of TABLES_BY_USER)
+      await trx.deleteFrom(table).where('userId', '=', user.id).execute();
+    await updateUser(trx, user.id, {
+      email: null,
+      passwordHash: null,
+      displayName: '',
+      phone: null,
+      deletedAt: clock.now(),
+    });
+  });
+  live.endUser(caller.id);
+  await eraseDeletedRows(db);
+}

@@ -1,0 +1,53 @@
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+import { LIMITS } from '@taxi-request/common';
+import { Refusal } from '../refusal.js';
+
+// One of OWASP's equivalent scrypt settings: the one that needs only 16 MB for each hash.
+const COST = { N: 2 ** 14, r: 8, p: 5 };
+const KEY_BYTES = 32;
+const MAX_WAITING_HASHES = 200;
+
+const runScrypt = promisify(scrypt);
+let waitingHashes = 0;
+
+async function deriveKey(password, salt, cost) {
+  if (waitingHashes >= MAX_WAITING_HASHES) {
+    throw new Refusal('unavailable', 'Many people are signing in. Try again in a moment.');
+  }
+  waitingHashes += 1;
+  // Keyboards differ in how they compose an ñ.
+  return runScrypt(password.normalize('NFC'), salt, KEY_BYTES, cost).finally(
+    () => (waitingHashes -= 1),
+  );
+}
+
+/** `scrypt$N$r$p$salt$key`, so that the cost can rise without breaking stored hashes. */
+export async function hashPassword(password) {
+  const salt = randomBytes(16).toString('base64url');
+  const key = await deriveKey(password, salt, COST);
+  return ['scrypt', COST.N, COST.r, COST.p, salt, key.toString('base64url')].join('$');
+}
+
+/** Takes as long without a stored hash as with one, so that timing does not tell who has an account. */
+export async function isPasswordRight(password, storedHash) {
+  if (!storedHash) return hashPassword(password).then(() => false);
+  const [, N, r, p, salt, key] = storedHash.split('$');
+  const derived = await deriveKey(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
+  return timingSafeEqual(derived, Buffer.from(key, 'base64url'));
+}
+
+export async function assertStrongPassword(password) {
+  if (password.length < LIMITS.passwordMinLength) {
+    throw new Refusal('weak_password', `Use at least ${LIMITS.passwordMinLength} characters.`);
+  }
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  if (dictionary.passwords.includes(password.toLowerCase())) {
+    throw new Refusal(
+      'weak_password',
+      'That password is among the most used ones. Choose another.',
+    );
+  }
+}
+
+export const randomPassword = () => randomBytes(12).toString('base64url');

@@ -1,0 +1,57 @@
+import {
+  passwordChangeSchema,
+  profileChangeSchema,
+  sessionSchema,
+  signInSchema,
+  userSchema,
+} from '@taxi-request/common';
+import { networkOf } from '../http/network.js';
+import { route } from '../http/route.js';
+import { deleteAccount } from './delete-account.js';
+
+export function accountRoutes(services) {
+  const { accounts, sessions, drivers, rides, rateLimits } = services;
+  return [
+    route('POST /auth/sign-in', {
+      summary: 'Sign in, or create an account',
+      access: 'public',
+      body: signInSchema,
+      returns: sessionSchema,
+      async handle({ body, ip }) {
+        const network = networkOf(ip);
+        await rateLimits.spend('signIns', network);
+        return accounts.signIn(body, network);
+      },
+    }),
+    route('POST /auth/sign-out', {
+      summary: 'End this session and its sockets; a driver goes offline',
+      async handle({ caller }) {
+        if (caller.role === 'driver') await drivers.update(caller, { online: false });
+        await sessions.end(caller);
+      },
+    }),
+    route('GET /me', {
+      summary: 'The signed-in user',
+      returns: userSchema,
+      handle: ({ caller }) => accounts.get(caller),
+    }),
+    route('PATCH /me', {
+      summary: 'Change name, phone or language',
+      body: profileChangeSchema,
+      returns: userSchema,
+      handle: ({ caller, body }) => accounts.update(caller, body),
+    }),
+    route('POST /me/password', {
+      summary: 'Change the password and end every other session',
+      body: passwordChangeSchema,
+      handle: ({ caller, body, ip }) => accounts.changePassword(caller, body, networkOf(ip)),
+    }),
+    route('DELETE /me', {
+      summary: 'Delete the account, unless a ride is active',
+      async handle({ caller }) {
+        await rides.endOverdueOf(caller);
+        await deleteAccount(services, caller);
+      },
+    }),
+  ];
+}

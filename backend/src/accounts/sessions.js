@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import { DAY_MS } from '@taxi-request/common';
+import { digest } from './digest.js';
+import { signedOut } from './users.js';
+
+const IDLE_LIFETIME_MS = 30 * DAY_MS;
+
+/** Bearer tokens: random, stored only as hashes, and over after 30 days without use. */
+export function createSessions({ db, clock, live }) {
+  async function endWhere(narrow) {
+    const ended = await narrow(db.deleteFrom('sessions')).returning('tokenHash').execute();
+    for (const { tokenHash } of ended) live.endSession(tokenHash);
+  }
+
+  return {
+    async start(userId, executor = db) {
+      const token = randomBytes(32).toString('base64url');
+      const session = {
+        tokenHash: digest(token),
+        userId,
+        expiresAt: clock.now() + IDLE_LIFETIME_MS,
+      };
+      await executor.insertInto('sessions').values(session).execute();
+      return token;
+    },
+
+    /** The caller that a token stands for: `{ id, role, tokenHash }`. */
+    async identify(token) {
+      if (typeof token !== 'string') throw signedOut();
+      const tokenHash = digest(token);
+      const now = clock.now();
+      const { id, role, expiresAt } = await db
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .select(['id', 'role', 'expiresAt'])
+        .where('tokenHash', '=', tokenHash)
+        .where('expiresAt', '>', now)
+        .executeTakeFirstOrThrow(signedOut);
+
+      const renewed = now + IDLE_LIFETIME_MS;
+      if (renewed - expiresAt > DAY_MS) {
+        await db
+          .updateTable('sessions')
+          .set({ expiresAt: renewed })
+          .where('tokenHash', '=', tokenHash)
+          .execute();
+      }
+      return { id, role, tokenHash };
+    },
+
+    end: ({ tokenHash }) => endWhere((query) => query.where('tokenHash', '=', tokenHash)),
+
+    endOthers: ({ id, tokenHash }) =>
+      endWhere((query) => query.where('userId', '=', id).where('tokenHash', '!=', tokenHash)),
+
+    endExpired: () => endWhere((query) => query.where('expiresAt', '<=', clock.now())),
+  };
+}

@@ -1,0 +1,46 @@
+import { SERVER_EVENTS, VERIFIED_FIELDS } from '@taxi-request/common';
+import { withUserLocked } from '../accounts/users.js';
+import { Refusal } from '../refusal.js';
+import { activeRideRefusal, findActiveRide } from '../rides/ride-store.js';
+import { OFFLINE, assertMayWork, getDriver, presentDriver, updateDriver } from './driver-store.js';
+
+const toColumns = (changes) =>
+  Object.fromEntries(
+    Object.entries(changes).map(([name, value]) => [
+      name,
+      typeof value === 'boolean' ? Number(value) : value,
+    ]),
+  );
+
+/** A driver's own profile. */
+export function createDrivers({ db, live }) {
+  async function applyChanges(trx, user, changes) {
+    const current = await getDriver(trx, user.id);
+    const columns = {
+      userId: user.id,
+      ...toColumns(changes),
+      ...(changes.online === false && OFFLINE),
+    };
+
+    if (VERIFIED_FIELDS.some((name) => name in changes && changes[name] !== current[name])) {
+      if (await findActiveRide(trx, user)) throw activeRideRefusal();
+      Object.assign(columns, OFFLINE, { verification: 'pending' });
+    }
+
+    const updated = await updateDriver(trx, user.id, columns);
+    if (changes.online) assertMayWork(updated);
+    if (!updated.acceptsCash && !updated.acceptsCard) {
+      throw new Refusal('invalid_input', 'acceptsCash, acceptsCard: offer at least one way to pay');
+    }
+    return presentDriver(updated);
+  }
+
+  const get = async (userId) => presentDriver(await getDriver(db, userId));
+
+  return {
+    get,
+    update: (caller, changes) =>
+      withUserLocked(db, caller.id, (trx, user) => applyChanges(trx, user, changes)),
+    announce: async (userId) => live.tell([userId], SERVER_EVENTS.driverProfile, await get(userId)),
+  };
+}

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { LIMITS } from '@taxi-request/common';
+import { startTestServer } from '../../testing/test-server.js';
+import { MALAGA_AIRPORT, MALAGA_CENTRE, outcome } from '../../testing/trips.js';
+
+const HOTEL = { label: 'Hotel', place: MALAGA_CENTRE };
+
+test('a favourite is added, edited and deleted', async (t) => {
+  const passenger = await (await startTestServer(t)).signUp();
+  assert.deepEqual(await passenger.call('GET /favourites'), []);
+
+  const added = await passenger.call('POST /favourites', HOTEL);
+  assert.equal(added.place.town, 'Málaga');
+
+  const renamed = await passenger.call(`PATCH /favourites/${added.id}`, { label: 'Flight home' });
+  assert.deepEqual(renamed, { ...added, label: 'Flight home' });
+  const moved = await passenger.call(`PATCH /favourites/${added.id}`, { place: MALAGA_AIRPORT });
+  assert.deepEqual([moved.label, moved.place.isAirport], ['Flight home', true]);
+  assert.deepEqual(await passenger.call('GET /favourites'), [moved]);
+
+  await passenger.call(`DELETE /favourites/${added.id}`);
+  assert.deepEqual(await passenger.call('GET /favourites'), []);
+});
+
+test('a label has 1 to 40 characters', async (t) => {
+  const passenger = await (await startTestServer(t)).signUp();
+  const add = async (label) =>
+    outcome(await passenger.send('POST /favourites', { ...HOTEL, label }));
+  assert.deepEqual(
+    [await add(' '), await add('x'.repeat(41)), await add('x'.repeat(40))],
+    ['400 invalid_input', '400 invalid_input', '200'],
+  );
+});
+
+test('the limit on favourites holds when they are added at once', async (t) => {
+  const passenger = await (await startTestServer(t)).signUp();
+  const add = () => passenger.send('POST /favourites', HOTEL);
+  const outcomes = (
+    await Promise.all(Array.from({ length: LIMITS.favouritesPerUser + 2 }, add))
+  ).map(outcome);
+  assert.deepEqual(
+    outcomes.filter((text) => text !== '200'),
+    Array(2).fill('409 too_many_favourites'),
+  );
+});

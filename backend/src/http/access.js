@@ -1,0 +1,19 @@
+import { Refusal } from '../refusal.js';
+
+export function assertAccess(caller, access) {
+  if (access !== 'signed-in' && access !== caller.role) {
+    throw new Refusal('forbidden', `Only a ${access} may do this.`);
+  }
+}
+
+/** The hook that sets `request.caller`. It runs before a body is read, and only a public route skips it. */
+export const checkAccess =
+  ({ sessions, rateLimits }) =>
+  async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public') return;
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    request.caller = await sessions.identify(token);
+    await rateLimits.spend('requests', request.caller.id);
+    assertAccess(request.caller, access);
+  };

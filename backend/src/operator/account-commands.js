@@ -1,0 +1,25 @@
+import { forgetAttempts } from '../accounts/password-throttle.js';
+import { hashPassword, randomPassword } from '../accounts/passwords.js';
+import { updateUser } from '../accounts/users.js';
+import { findAccount } from './find-account.js';
+import { leaveNotice } from './notices.js';
+
+export function addAccountCommands(program, context) {
+  program
+    .command('accounts')
+    .description('help with signing in')
+    .command('reset-password <email>')
+    .description('set a random password, and sign the account out everywhere')
+    .action(async (email) => {
+      const user = await findAccount(context.db, email);
+      const password = randomPassword();
+      const passwordHash = await hashPassword(password);
+      await context.db.transaction().execute(async (trx) => {
+        await updateUser(trx, user.id, { passwordHash });
+        await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
+        await forgetAttempts(trx, user.email);
+        await leaveNotice(trx, 'signed_out', user.id);
+      });
+      context.print(`New password: ${password}\nAsk its owner to change it in Settings.`);
+    });
+}

@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import polylineCodec from '@googlemaps/polyline-codec';
+import { HOUR_MS, MINUTE_MS, metresBetween } from '@taxi-request/common';
+import { startTestServer } from '../../testing/test-server.js';
+import {
+  FROM_AIRPORT,
+  MADRID,
+  MALAGA_AIRPORT,
+  MALAGA_CENTRE,
+  northOf,
+  outcome,
+} from '../../testing/trips.js';
+
+const BARCELONA = {
+  pickup: { lat: 41.28757, lng: 2.07328 },
+  destination: { lat: 41.38705, lng: 2.16997 },
+};
+const PALMA_AIRPORT = { lat: 39.54729, lng: 2.72897 };
+
+async function start(t) {
+  const server = await startTestServer(t);
+  const passenger = await server.signUp();
+  return {
+    server,
+    passenger,
+    quote: (changes) => passenger.call('POST /quotes', { ...FROM_AIRPORT, ...changes }),
+    send: async ({ id }, passengers = 1) =>
+      outcome(await passenger.send('POST /rides', { quoteId: id, passengers })),
+  };
+}
+
+test('an airport quote follows the formula on the figures that it shows', async (t) => {
+  const { distanceKm, durationMin, tariff, ...quote } = await (await start(t)).quote();
+  const base =
+    1.88 + 1.05 * distanceKm + 0.4025 * Math.max(0, durationMin - distanceKm * 2) * 0.3 + 5.5;
+  const toHalfEuros = (amount) => Math.round(amount * 2) / 2;
+
+  assert.deepEqual(
+    [tariff.name, quote.supplements, quote.pickup.isAirport],
+    ['day', ['airport'], true],
+  );
+  assert.equal(quote.fareLow, toHalfEuros(Math.max(18.24, base * 0.9)));
+  assert.equal(quote.fareHigh, toHalfEuros(base * 1.15));
+  assert.deepEqual(quote.notices, ['tolls_may_apply', 'sample_map']);
+  assert.equal(Date.parse(quote.expiresAt) - Date.parse(quote.createdAt), 10 * MINUTE_MS);
+  assert.equal(quote.arrivalAtLocal, `2027-01-14T12:${durationMin}`);
+});
+
+test('the line is as long as the distance', async (t) => {
+  const { routePolyline, distanceKm } = await (await start(t)).quote();
+  const line = polylineCodec.decode(routePolyline).map(([lat, lng]) => ({ lat, lng }));
+  const metres = line
+    .slice(1)
+    .reduce((sum, point, index) => sum + metresBetween(line[index], point), 0);
+  assert.ok(Math.abs(metres / 1000 - distanceKm) < 0.1, `${metres} m against ${distanceKm} km`);
+});
+
+test('the same trip costs more at 23:30, by the night tariff', async (t) => {
+  const { server, quote } = await start(t);
+  const day = await quote();
+  server.clock.set('2027-01-14T22:30:00Z');
+  const night = await quote();
+  assert.equal(night.tariff.name, 'night');
+  assert.ok(night.fareLow > day.fareLow && night.fareHigh > day.fareHigh);
+});
+
+test('a place is an airport when it says so or is a bare pin by a terminal, and the route starts there', async (t) => {
+  const { quote } = await start(t);
+  const pickupFor = async (pickup) => {
+    const { isAirport, lat } = (await quote({ pickup })).pickup;
+    return { isAirport, atTerminal: lat === MALAGA_AIRPORT.lat };
+  };
+  const near = northOf(MALAGA_AIRPORT, 300);
+  const airfield = northOf(MALAGA_AIRPORT, 1500);
+
+  assert.deepEqual(await pickupFor(near), { isAirport: true, atTerminal: true });
+  assert.deepEqual(await pickupFor({ ...airfield, isAirport: true }), {
+    isAirport: true,
+    atTerminal: true,
+  });
+  assert.deepEqual(await pickupFor({ ...near, placeId: 'n1', address: 'A hotel' }), {
+    isAirport: false,
+    atTerminal: false,
+  });
+  assert.deepEqual(await pickupFor(airfield), { isAirport: false, atTerminal: false });
+});
+
+test('each impossible trip says why', async (t) => {
+  const { passenger } = await start(t);
+  const refusalOf = async (trip) =>
+    outcome(await passenger.send('POST /quotes', { ...FROM_AIRPORT, ...trip }));
+
+  assert.equal(await refusalOf({ pickup: MADRID }), '422 outside_service_area');
+  assert.equal(
+    await refusalOf({ destination: { lat: 48.8566, lng: 2.3522 } }),
+    '422 outside_spain',
+  );
+  assert.equal(await refusalOf({ destination: { lat: 36.6, lng: -4.3 } }), '422 outside_spain');
+  assert.equal(
+    await refusalOf({ pickup: MALAGA_CENTRE, destination: northOf(MALAGA_CENTRE, 190) }),
+    '422 too_close',
+  );
+  assert.equal(await refusalOf({ destination: PALMA_AIRPORT }), '422 no_route');
+  assert.equal(await refusalOf({ destination: MADRID }), '200');
+});
+
+test('a preview prices another local time, within a day back and a year ahead, and cannot be sent', async (t) => {
+  const { quote, send } = await start(t);
+  const sunday = await quote({ at: '2027-01-17T12:00' });
+
+  assert.deepEqual([sunday.tariff.dayReason, sunday.pickupAtLocal], ['sunday', '2027-01-17T12:00']);
+  assert.equal((await quote({ at: '2027-01-14T22:30:00Z' })).pickupAtLocal, '2027-01-14T23:30');
+  assert.equal(await send(sunday), '409 quote_is_preview');
+  for (const at of ['2027-01-12T12:00', '2028-02-01T12:00', '2027-02-30T12:00', 'tomorrow']) {
+    await assert.rejects(quote({ at }), { code: 'invalid_input' });
+  }
+});
+
+test('a quote can be sent for ten minutes, and an unsent one is purged later', async (t) => {
+  const { server, quote, send } = await start(t);
+  const stale = await quote();
+  server.clock.advance(1);
+  const sent = await quote();
+  server.clock.advance(10 * MINUTE_MS - 1);
+  assert.deepEqual([await send(stale), await send(sent)], ['409 quote_expired', '200']);
+
+  server.clock.advance(HOUR_MS);
+  await server.sweep();
+  assert.deepEqual(await server.db.selectFrom('quotes').select('id').execute(), [{ id: sent.id }]);
+});
+
+test('another passenger count needs a new quote only where the fare differs', async (t) => {
+  const { quote, send } = await start(t);
+  const forOne = await quote(BARCELONA);
+  assert.deepEqual((await quote({ ...BARCELONA, passengers: 5 })).supplements, [
+    'airport',
+    'group',
+  ]);
+  assert.deepEqual([await send(forOne, 5), await send(forOne, 4)], ['409 quote_outdated', '200']);
+});
+
+test('places are searched and named in the caller’s language', async (t) => {
+  const { passenger } = await start(t);
+  const german = { 'accept-language': 'fr;q=0.9, de-AT;q=0.8, en;q=0.1' };
+  const [found] = await passenger.call('GET /places?q=malaga%20airport', undefined, german);
+  const named = await passenger.call(
+    'GET /places/reverse?lat=36.6772&lng=-4.4907',
+    undefined,
+    german,
+  );
+  const { airports, areas, sampleMap } = await passenger.call('GET /config', undefined, german);
+
+  assert.match(found.label, /Flughafen/);
+  assert.deepEqual([named.label, named.isAirport], [found.label, true]);
+  assert.deepEqual([airports.length, areas.length, sampleMap], [11, 9, true]);
+});

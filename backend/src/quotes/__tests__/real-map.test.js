@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { needsSharedData, openRealMap } from '../../testing/shared-data.js';
+import { startTestServer } from '../../testing/test-server.js';
+
+/** From, to, the zone that must apply, and the kilometres between which the road distance lies. */
+const TRIPS = [
+  ['Málaga airport', 'Marbella', 'andalucia-interurban', 45, 58],
+  ['Alicante airport', 'Benidorm', 'valencia-interurban', 52, 68],
+  ['Palma airport', 'Magaluf', 'mallorca-unified', 22, 32],
+  ['Ibiza airport', 'Sant Antoni de Portmany', 'ibiza', 17, 26],
+  ['Barcelona airport', 'Sitges', 'catalunya-interurban', 24, 36],
+  ['Tenerife South airport', 'Los Cristianos', 'canarias-t3', 14, 20],
+  ['Gran Canaria airport', 'Maspalomas', 'canarias-t3', 28, 38],
+  ['Lanzarote airport', 'Playa Blanca', 'canarias-t3', 28, 36],
+  ['Fuerteventura airport', 'Corralejo', 'canarias-t3', 34, 44],
+  ['Málaga airport', 'Madrid', 'andalucia-interurban', 500, 570],
+];
+
+test('on real roads, every area quotes its airport to a resort', needsSharedData, async (t) => {
+  const map = await openRealMap();
+  t.after(() => map.close());
+  const passenger = await (await startTestServer(t, { map })).signUp();
+  const find = async (text) =>
+    (await passenger.call(`GET /places?q=${encodeURIComponent(text)}`))[0];
+
+  for (const [from, to, zoneId, leastKm, mostKm] of TRIPS) {
+    await t.test(`${from} to ${to}`, async () => {
+      const quote = await passenger.call('POST /quotes', {
+        pickup: await find(from),
+        destination: await find(to),
+      });
+      assert.deepEqual([quote.pickup.isAirport, quote.tariff.zoneId], [true, zoneId]);
+      assert.ok(quote.distanceKm > leastKm && quote.distanceKm < mostKm, `${quote.distanceKm} km`);
+      assert.ok(!quote.notices.includes('sample_map'));
+    });
+  }
+});

@@ -1,0 +1,84 @@
+import { DAY_MS, DURATIONS, SERVER_EVENTS, tripSchema } from '@taxi-request/common';
+import { toIso } from '../clock.js';
+import { findActiveRide, noSuchRide } from './ride-store.js';
+
+const CLOSING_REASONS = { expired: 'expired', cancelled_passenger: 'cancelled' };
+
+/** Why a request is no longer open, as its other drivers are told: `taken`, `cancelled` or `expired`. */
+const closingReason = ({ status, driverId }) => (driverId ? 'taken' : CLOSING_REASONS[status]);
+
+const selectOffers = (db) =>
+  db
+    .selectFrom('offers')
+    .innerJoin('rides', 'rides.id', 'offers.rideId')
+    .innerJoin('quotes', 'quotes.id', 'rides.quoteId')
+    .select(['rideId', 'offers.driverId', 'pickupMetres', 'sentAt', 'passengers', 'dueAt', 'body'])
+    .where('status', '=', 'searching');
+
+/** The open requests that drivers were sent. */
+export function createOffers({ db, map, clock, live }) {
+  function present({ rideId, pickupMetres, sentAt, passengers, dueAt, body }) {
+    const trip = tripSchema.parse(JSON.parse(body));
+    return {
+      ...trip,
+      rideId,
+      passengers,
+      pickupDistanceKm: Math.round(pickupMetres / 100) / 10,
+      pickupMunicipality: map.municipalities.at(trip.pickup)?.name ?? '',
+      sentAt: toIso(sentAt),
+      expiresAt: toIso(dueAt),
+    };
+  }
+
+  const ownOffer = (query, caller, rideId) =>
+    query.where('rideId', '=', rideId).where('driverId', '=', caller.id);
+
+  return {
+    async list(caller) {
+      if (await findActiveRide(db, caller)) return [];
+      const now = clock.now();
+      const rows = await selectOffers(db)
+        .where('offers.driverId', '=', caller.id)
+        .where('sentAt', '>', now - DURATIONS.requestOpenMs)
+        .where('dismissed', '=', 0)
+        .where('dueAt', '>', now)
+        .orderBy('pickupMetres')
+        .execute();
+      return rows.map(present);
+    },
+
+    assertSentTo: (caller, rideId) =>
+      ownOffer(db.selectFrom('offers'), caller, rideId)
+        .select('rideId')
+        .executeTakeFirstOrThrow(noSuchRide),
+
+    dismiss: (caller, rideId) =>
+      ownOffer(db.updateTable('offers').set({ dismissed: 1 }), caller, rideId)
+        .returning('rideId')
+        .executeTakeFirstOrThrow(noSuchRide),
+
+    async announceNew(rideId, driverIds) {
+      const rows = await selectOffers(db)
+        .where('rideId', '=', rideId)
+        .where('offers.driverId', 'in', driverIds)
+        .execute();
+      for (const row of rows) live.tell([row.driverId], SERVER_EVENTS.offerNew, present(row));
+    },
+
+    async announceClosed(ride) {
+      const offered = await db
+        .selectFrom('offers')
+        .select('driverId')
+        .where('rideId', '=', ride.id)
+        .execute();
+      const others = offered.map(({ driverId }) => driverId).filter((id) => id !== ride.driverId);
+      live.tell(others, SERVER_EVENTS.offerTaken, { rideId: ride.id, reason: closingReason(ride) });
+    },
+
+    purgeOld: () =>
+      db
+        .deleteFrom('offers')
+        .where('sentAt', '<', clock.now() - DAY_MS)
+        .execute(),
+  };
+}

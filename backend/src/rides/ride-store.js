@@ -1,0 +1,58 @@
+import { isActive, statusesBefore } from '@taxi-request/common';
+import { sql } from 'kysely';
+import { Refusal } from '../refusal.js';
+
+const TIME_COLUMNS = { accepted: 'acceptedAt', arrived: 'arrivedAt', in_progress: 'startedAt' };
+
+/** A literal, because a bound value would keep the database from using its index of open requests. */
+export const IS_SEARCHING = ['status', '=', sql.lit('searching')];
+
+export const noSuchRide = () => new Refusal('not_found', 'There is no such ride.');
+export const activeRideRefusal = () =>
+  new Refusal('active_ride', 'Finish or cancel your current ride first.');
+
+/** The column of `rides` that would hold this user. */
+export const userColumn = ({ role }) => (role === 'driver' ? 'driverId' : 'passengerId');
+
+export const findActiveRide = (db, user) =>
+  db
+    .selectFrom('rides')
+    .selectAll()
+    .where(userColumn(user), '=', user.id)
+    .where('endedAt', 'is', null)
+    .executeTakeFirst();
+
+/** The row of a ride that the user takes part in. Anyone else's is "not found". */
+export const getOwnRide = (db, user, id) =>
+  db
+    .selectFrom('rides')
+    .selectAll()
+    .where('id', '=', id)
+    .where(userColumn(user), '=', user.id)
+    .executeTakeFirstOrThrow(noSuchRide);
+
+export const logMove = (trx, move) => trx.insertInto('rideMoves').values(move).execute();
+
+/**
+ * The one place where a status changes: a conditional update by the transition table, then a line in the log.
+ * People may move a ride only before it is due, and the system only once it is, unless `early`.
+ * Resolves to the new row, or to undefined when the ride was in no state for this move.
+ */
+export async function moveRide(trx, { id, to, by, now, early = false, columns }) {
+  const timeColumn = isActive(to) ? TIME_COLUMNS[to] : 'endedAt';
+  const moved = await trx
+    .updateTable('rides')
+    .set((eb) => ({
+      status: to,
+      version: eb('version', '+', 1),
+      ...(timeColumn && { [timeColumn]: now }),
+      ...columns,
+    }))
+    .where('id', '=', id)
+    .where('status', 'in', statusesBefore(to, by))
+    .where('dueAt', by === 'system' && !early ? '<=' : '>', now)
+    .returningAll()
+    .executeTakeFirst();
+  if (moved) await logMove(trx, { rideId: id, status: to, by, at: now });
+  return moved;
+}
