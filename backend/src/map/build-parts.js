@@ -39,5 +39,6 @@ export async function buildParts({ files, dir, onProgress }) {
   await finish('tiles', 'Preparing tiles', municipalities);
   await finish('places', 'Indexing places', municipalities);
   await finish('roads', 'Preparing roads', municipalities);
+  municipalities.close();
   return counts;
 }

@@ -25,7 +25,7 @@ export async function openMap(mapDir) {
     municipalities,
     tiles,
     async close() {
-      await Promise.all([places.close(), tiles.close()]);
+      await Promise.all([places.close(), tiles.close(), municipalities.close()]);
     },
   };
 }

@@ -1,10 +1,5 @@
-import path from 'node:path';
-import { writeArrayFile } from '../array-file.js';
-import { GrowableArray } from '../growable-array.js';
 import { assembleRings } from './assemble-rings.js';
-import { indexOutlines } from './outlines.js';
-
-export const MUNICIPALITIES_FILE = 'municipalities.bin';
+import { writeBoundaries } from './boundary-files.js';
 
 const NAME_LANGUAGES = ['es', 'ca', 'en', 'de'];
 const RING_ROLES = ['outer', 'inner', ''];
@@ -31,6 +26,24 @@ export function createMunicipalityCollector() {
     return isWhole ? rings : rings.filter(({ role }) => role !== 'inner');
   }
 
+  function* locatedBoundaries(locations) {
+    for (const boundary of boundaries) {
+      const rings = ringsOf(boundary, locations);
+      if (rings.length === 0) continue;
+      const nodes = Int32Array.from(
+        rings.flatMap(({ refs }) => refs),
+        (id) => locations.indexOf(id),
+      );
+      let pointCount = 0;
+      yield {
+        record: boundary.record,
+        latE7: nodes.map((node) => locations.latE7[node]),
+        lngE7: nodes.map((node) => locations.lngE7[node]),
+        ringEnds: rings.map(({ refs }) => (pointCount += refs.length)),
+      };
+    }
+  }
+
   return {
     relation({ tags, members }) {
       if (tags.boundary !== 'administrative' || tags.admin_level !== '8') return;
@@ -51,32 +64,8 @@ export function createMunicipalityCollector() {
     },
 
     finish({ locations, dir }) {
-      const records = [];
-      const [latE7, lngE7] = [new GrowableArray(Int32Array), new GrowableArray(Int32Array)];
-      const [firstRing, firstPoint] = [[0], [0]];
-      for (const boundary of boundaries) {
-        const rings = ringsOf(boundary, locations);
-        if (rings.length === 0) continue;
-        for (const { refs } of rings) {
-          for (const id of refs) {
-            const node = locations.indexOf(id);
-            latE7.push(locations.latE7[node]);
-            lngE7.push(locations.lngE7[node]);
-          }
-          firstPoint.push(latE7.length);
-        }
-        firstRing.push(firstPoint.length - 1);
-        records.push(boundary.record);
-      }
-
-      const arrays = indexOutlines({
-        firstRing: Uint32Array.from(firstRing),
-        firstPoint: Uint32Array.from(firstPoint),
-        latE7: latE7.toArray(),
-        lngE7: lngE7.toArray(),
-      });
-      writeArrayFile(path.join(dir, MUNICIPALITIES_FILE), arrays, { records });
-      return { municipalities: records.length, cutOff: boundaries.length - records.length };
+      const municipalities = writeBoundaries(dir, locatedBoundaries(locations));
+      return { municipalities, cutOff: boundaries.length - municipalities };
     },
   };
 }

@@ -1,5 +1,5 @@
 import { E7 } from '../osm/pbf-format.js';
-import { passesEastOf } from './outlines.js';
+import { passesEastOf } from './outline.js';
 
 /** One outline's rings as GeoJSON polygons: each outer ring anticlockwise, then its holes clockwise. */
 export function toPolygons(rings) {

@@ -7,7 +7,7 @@ import { MAX_ZOOM } from './grid.js';
 
 /** About ten phone screens. Anyone further back in the queue would have scrolled on by then. */
 export const MAX_WAITING_TILES = 128;
-const CACHE_BYTES = 8 * 1024 * 1024;
+const CACHE_BYTES = 4 * 1024 * 1024;
 
 /** Draws a built map's tiles on one worker thread, which starts when the first is asked for. */
 export function openTiles(dir) {
@@ -65,7 +65,10 @@ function startPool(pages) {
     minThreads: 1,
     maxThreads: 1,
     workerData: pages,
-    // A small nursery makes the worker collect often, which is what frees the canvas's own memory.
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+    // The rest keeps the thread small. The canvas frees its memory only on a turn of the event loop,
+    // which never comes while the thread waits on atomics, and only after a collection.
+    useAtomics: false,
+    resourceLimits: { maxYoungGenerationSizeMb: 2, maxOldGenerationSizeMb: 256 },
+    env: { DISABLE_SYSTEM_FONTS_LOAD: '1' },
   });
 }
