@@ -11,9 +11,10 @@ export { createPlaceCollector } from './build/collector.js';
 export function openPlaces(dir, { municipalities }) {
   const { arrays: index } = readArrayFile(join(dir, PLACES_FILE));
   const describe = createDescriber(index, municipalities);
+  const reverse = createReverse(index, { describe, municipalities });
   return {
-    search: createSearch(index, { describe, municipalities }),
-    reverse: createReverse(index, { describe, municipalities }),
+    search: createSearch(index, { describe, reverse, municipalities }),
+    reverse,
     close() {},
   };
 }

@@ -32,6 +32,10 @@ export function packPairs(listCount, forEachPair) {
   return [starts, values];
 }
 
+/** One value of each item as a typed array. `Type.from` would first copy them all to the heap. */
+export const columnOf = (Type, items, valueOf) =>
+  new Type(items.length).map((_, at) => valueOf(items[at]));
+
 /** Numbers distinct keys in the order that they are first seen. */
 export class Numbering {
   #numbers = new Map();
@@ -45,15 +49,4 @@ export class Numbering {
     }
     return number;
   }
-}
-
-/** `Map.groupBy`, which Node 20 lacks. */
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }

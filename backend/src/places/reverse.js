@@ -1,10 +1,11 @@
 import { boxAround, METRES_PER_DEGREE, metresPerDegreeLng } from '@taxi-request/common';
-import Flatbush from 'flatbush';
+
 import { airportAt, airportPlace } from './airports.js';
-import { LINE_BREAK } from './build/street-geometry.js';
+
 import { CATEGORIES } from './categories.js';
-import { forEachHouse } from './houses.js';
+import { openExtents } from './extents.js';
 import { addressLine, positionOf, signedName, townName } from './place-table.js';
+import { forEachHouse, forEachSegment } from './street-geometry.js';
 
 /**
  * How far from a pin each kind of place can be and still name it (`within`), and the metres added
@@ -22,46 +23,11 @@ const CLAIMS = {
 };
 const SEARCH_METRES = Math.max(...Object.values(CLAIMS).map(({ within }) => within));
 
-/** Calls `visit(fromLat, fromLng, toLat, toLng)` for each straight stretch of a street. */
-function forEachSegment({ geometries, lineStarts, lines }, place, visit) {
-  const geometry = geometries[place];
-  for (let at = lineStarts[geometry]; at + 2 < lineStarts[geometry + 1]; at += 2) {
-    if (lines[at] === LINE_BREAK || lines[at + 2] === LINE_BREAK) continue;
-    visit(lines[at] / 1e7, lines[at + 1] / 1e7, lines[at + 2] / 1e7, lines[at + 3] / 1e7);
-  }
-}
-
-/** The bytes of a spatial index of each place's extent, with its houses and lines. */
-export function buildExtents(index) {
-  const count = index.latE7.length;
-  if (count === 0) return new Uint8Array();
-  const extents = new Flatbush(count, 16, Float32Array);
-  for (let id = 0; id < count; id++) {
-    let { lat: south, lng: west } = positionOf(index, id);
-    let [north, east] = [south, west];
-    const include = (lat, lng) => {
-      south = Math.min(south, lat);
-      west = Math.min(west, lng);
-      north = Math.max(north, lat);
-      east = Math.max(east, lng);
-    };
-    forEachHouse(index, id, (_, lat, lng) => include(lat, lng));
-    forEachSegment(index, id, (fromLat, fromLng, toLat, toLng) => {
-      include(fromLat, fromLng);
-      include(toLat, toLng);
-    });
-    extents.add(west, south, east, north);
-  }
-  extents.finish();
-  return new Uint8Array(extents.data);
-}
-
 /** Gives `reverse(point, { records, language })`, which names a position without moving it. */
 export function createReverse(index, { describe, municipalities }) {
-  const extents = index.extents.length > 0 ? Flatbush.from(index.extents.buffer) : null;
+  const placesIn = openExtents(index);
 
   function strongestClaim(point) {
-    const { south, west, north, east } = boxAround(point, SEARCH_METRES);
     const metresTo = distancesFrom(point);
     let best = { rank: Infinity };
     const claim = (kind, metres, id, house) => {
@@ -69,7 +35,7 @@ export function createReverse(index, { describe, municipalities }) {
       const rank = metres + CLAIMS[kind].handicap;
       if (rank < best.rank) best = { rank, id, house };
     };
-    for (const id of extents?.search(west, south, east, north) ?? []) {
+    for (const id of placesIn(boxAround(point, SEARCH_METRES))) {
       const { lat, lng } = positionOf(index, id);
       const { kind, name } = CATEGORIES[index.categories[id]];
       claim(name === 'busStop' ? 'venue' : kind, metresTo(lat, lng), id);

@@ -83,7 +83,10 @@ function categoryNameOf(tags) {
 
 /** 0–10. Beyond its category, a place counts by its people and by how widely it is written about. */
 export function importanceOf(tags, category, nameCount) {
-  const fame = (tags.wikidata || tags.wikipedia ? 0.8 : 0) + Math.min(1.2, 0.4 * (nameCount - 1));
+  const languages = Object.keys(tags).filter((key) => key.startsWith('name:')).length;
+  const otherNames = Math.max(nameCount - 1, languages);
+  const fame =
+    (tags.wikidata || tags.wikipedia ? 0.8 : 0) + Math.min(1.8, 0.5 * Math.log2(1 + otherNames));
   if (category.family !== 'settlement') return category.importance + fame;
   const people = Number.parseInt(tags.population?.replace(/[., ]/g, '')) || 0;
   const byPeople = people > 0 ? Math.min(9, 1.2 * Math.log10(people)) : 0;

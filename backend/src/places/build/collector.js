@@ -1,6 +1,8 @@
+import { GrowableArray } from '../../map/growable-array.js';
 import { osmRef } from '../osm-ref.js';
 import { categoryOf, importanceOf, isStreet } from './classify.js';
 import { cleanName, namesOf, translationsOf } from './names.js';
+import { Place } from './place.js';
 import { Shapes, spread } from './shapes.js';
 import { StreetPieces } from './street-pieces.js';
 import { writePlaces } from './write-places.js';
@@ -17,7 +19,7 @@ const ROUGH_SOURCE = /geonames|wikidata/i;
 export function createPlaceCollector() {
   const shapes = new Shapes();
   const pieces = new StreetPieces();
-  const places = [];
+  const named = { places: [], shapes: new GrowableArray(Int32Array) };
   const relationsByOutline = new Map();
 
   /** Keeps an element as a place, a house, or both. `addShape(nodeCount)` records where it is. */
@@ -31,20 +33,18 @@ export function createPlaceCollector() {
     const number = cleanName(tags['addr:housenumber']);
     if (street) pieces.addHouse({ ref, shape, street, number });
     if (!category) return;
-    places.push({
-      ref,
-      shape,
-      category,
-      names,
-      translations: translationsOf(tags),
-      importance: importanceOf(tags, category, names.length),
-      streetAddress: street && number ? `${street} ${number}` : street,
-      isRough: ROUGH_SOURCE.test(tags.source ?? ''),
-      lat: NaN,
-      lng: NaN,
-      municipality: 0,
-      zone: 0,
-    });
+    named.shapes.push(shape);
+    named.places.push(
+      new Place({
+        ref,
+        category,
+        names,
+        translations: translationsOf(tags),
+        importance: importanceOf(tags, category, names.length),
+        streetAddress: street && number ? `${street} ${number}` : street,
+        isRough: ROUGH_SOURCE.test(tags.source ?? ''),
+      }),
+    );
   }
 
   return {
@@ -81,10 +81,10 @@ export function createPlaceCollector() {
       collect(osmRef('node', node.id), node.tags, () => shapes.addNode(node));
     },
 
-    finish({ locations, municipalities, dir }) {
+    finish({ locations, municipalities, dir, onProgress }) {
       relationsByOutline.clear();
       const pointsOf = (shape) => shapes.pointsOf(shape, locations);
-      return writePlaces({ places, pieces, pointsOf, municipalities, dir });
+      return writePlaces({ named, pieces, pointsOf, municipalities, dir, onProgress });
     },
   };
 }

@@ -1,6 +1,6 @@
 import { metresBetween, METRES_PER_DEGREE } from '@taxi-request/common';
 import { CATEGORIES, CATEGORY } from '../categories.js';
-import { meaningOf, weightOf, WEIGHTS } from '../text/vocabulary.js';
+import { kindOfWord, meaningOf } from '../text/vocabulary.js';
 import { toWords } from '../text/words.js';
 
 const FARTHEST_DEGREES =
@@ -8,8 +8,8 @@ const FARTHEST_DEGREES =
 const SAME_SPOT_METRES = 100;
 const MAX_NAMES = 20;
 
-// Stations are renamed, and two on one spot are one whatever they are called.
-const ANY_STATION = 'any station';
+const PREMISES = ['hotel', 'sight', 'venue'];
+const PREMISES_METRES = 200;
 
 // Each further source that lists a place is a sign that people go there.
 const IMPORTANCE_OF_A_TWIN = 0.2;
@@ -21,11 +21,13 @@ export function mergeDuplicates(places) {
   const seen = new Map();
   const groups = [];
   for (const place of places.toSorted((a, b) => a.lat - b.lat)) {
-    const keys = keysOf(place);
-    let twins = keys.map((key) => findTwins(seen.get(key) ?? [], place, key)).find(Boolean);
+    const keys = [...keysOf(place)];
+    let twins = keys
+      .map(([key, metresFor]) => findTwins(seen.get(key) ?? [], place, metresFor))
+      .find(Boolean);
     if (twins) twins.push(place);
     else groups.push((twins = [place]));
-    for (const key of keys) {
+    for (const [key] of keys) {
       if (!seen.has(key)) seen.set(key, []);
       seen.get(key).push({ place, twins });
     }
@@ -33,36 +35,47 @@ export function mergeDuplicates(places) {
   return groups.map(merge);
 }
 
-/** "Hotel Bella Colina" and "BELLA COLINA Hotel" have one key, and so have "Bella Colina" hotels. */
+/** The keys under which a place's twins are found, each with how far apart two such may be. */
 function keysOf({ names, category }) {
-  const keys = names.map((name) => {
+  const keys = new Map();
+  for (const name of names) {
     const meaning = meaningOf(toWords(name));
-    const isSquare = meaning[0] === 'plaza' && ['street', 'sight'].includes(category.family);
-    if (isSquare || category.family === 'street') return `street ${meaning.join(' ')}`;
+    const wholeName = meaning.join(' ') || name;
+    const isSquare = meaning[0] === 'plaza' && category.family === 'sight';
+    if (isSquare || category.family === 'street') {
+      keys.set(`street ${wholeName}`, metresOfCategory);
+      continue;
+    }
+    // "Hotel Bella Colina", "BELLA COLINA Hotel" and the hotel "Bella Colina" have one key.
     const own = meaning.filter((word) => !KIND_WORDS[category.id].includes(word));
-    const isTelling = own.some((word) => weightOf(word) === WEIGHTS.distinctive);
-    return `${category.family} ${(isTelling ? own : meaning).sort().join(' ') || name}`;
-  });
-  if (category === CATEGORY.railway) keys.push(ANY_STATION);
-  return [...new Set(keys)];
+    const isTelling = own.some((word) => kindOfWord(word) === 'distinctive');
+    keys.set(
+      `${category.family} ${isTelling ? own.sort().join(' ') : wholeName}`,
+      metresOfCategory,
+    );
+    // A hotel, its building and its restaurant are often mapped apart.
+    if (PREMISES.includes(category.kind)) keys.set(`premises ${wholeName}`, () => PREMISES_METRES);
+  }
+  // Stations get renamed, and two on one spot are one whatever they are called.
+  if (category === CATEGORY.railway) keys.set('any station', () => SAME_SPOT_METRES);
+  return keys;
+}
+
+/** Two surveyed places far apart are two places; a rough position may well be that far off. */
+function metresOfCategory(a, b) {
+  const metres = Math.max(a.category.mergeMetres, b.category.mergeMetres);
+  return a.isRough || b.isRough ? metres : Math.max(SAME_SPOT_METRES, metres / 2);
 }
 
 /** `namesakes` are in order of latitude, all of them south of the place. */
-function findTwins(namesakes, place, key) {
+function findTwins(namesakes, place, metresFor) {
   for (let at = namesakes.length - 1; at >= 0; at--) {
     const { place: other, twins } = namesakes[at];
     if (place.lat - other.lat > FARTHEST_DEGREES) break;
     const hasTwoStreets = place.geometry && twins.some(({ geometry }) => geometry);
-    const limit = key === ANY_STATION ? SAME_SPOT_METRES : mergeMetres(place, other);
-    if (!hasTwoStreets && metresBetween(place, other) <= limit) return twins;
+    if (!hasTwoStreets && metresBetween(place, other) <= metresFor(place, other)) return twins;
   }
   return null;
-}
-
-/** Two surveyed places far apart are two places; a rough position may well be that far off. */
-function mergeMetres(a, b) {
-  const metres = Math.max(a.category.mergeMetres, b.category.mergeMetres);
-  return a.isRough || b.isRough ? metres : Math.max(SAME_SPOT_METRES, metres / 2);
 }
 
 function merge(twins) {
@@ -75,12 +88,11 @@ function merge(twins) {
     byImportance.find(({ isRough }) => !isRough) ??
     foremost;
   const all = [kept, ...byImportance];
-  return {
-    ...kept,
+  return Object.assign(kept, {
     category: kept.geometry ? kept.category : foremost.category,
     names: [...new Set(all.flatMap(({ names }) => names))].slice(0, MAX_NAMES),
-    translations: kept.geometry ? null : all.find((twin) => twin.translations)?.translations,
+
     streetAddress: all.find((twin) => twin.streetAddress)?.streetAddress,
     importance: foremost.importance + IMPORTANCE_OF_A_TWIN * Math.min(3, twins.length - 1),
-  };
+  });
 }

@@ -1,5 +1,5 @@
 import { CATEGORY } from '../categories.js';
-import { groupBy } from '../lists.js';
+import { groupBy } from '../../group-by.js';
 import { cellOf, NEIGHBOUR_STEPS } from './grid.js';
 import { isSettlement } from './settlements.js';
 

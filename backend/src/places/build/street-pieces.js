@@ -1,10 +1,8 @@
 import { GrowableArray } from '../../map/growable-array.js';
-import { Numbering, packPairs } from '../lists.js';
+import { columnOf, Numbering, packPairs } from '../lists.js';
 import { MUNICIPALITY_CODES } from '../municipality-code.js';
 import { houseCodesIn } from '../text/house-number.js';
 import { centreOf } from './shapes.js';
-
-const NAME_SEPARATOR = '\n';
 
 /** What a way's class adds to its street's importance. */
 const PROMINENCE = new Map([
@@ -28,26 +26,30 @@ export class StreetPieces {
   addWay({ ref, shape, names, tags }) {
     const prominence =
       (PROMINENCE.get(tags.highway) ?? 0) + (tags.wikidata ? WIKIDATA_PROMINENCE : 0);
-    this.#add(ref, shape, names.join(NAME_SEPARATOR), -1, prominence);
+    this.#add(ref, shape, names, -1, prominence);
   }
 
   /** A house with no usable number still shows that its street exists. */
   addHouse({ ref, shape, street, number = '' }) {
     const codes = houseCodesIn(number);
-    for (const code of codes.length > 0 ? codes : [0]) this.#add(ref, shape, street, code, 0);
+    for (const code of codes.length > 0 ? codes : [0]) this.#add(ref, shape, [street], code, 0);
   }
 
   #add(ref, shape, names, houseCode, prominence) {
-    this.#nameIds.push(this.#names.numberOf(names));
+    this.#nameIds.push(this.#names.numberOf(names.join('\n'), names));
     this.#refs.push(ref);
     this.#shapes.push(shape);
     this.#houseCodes.push(houseCode);
     this.#prominences.push(prominence);
   }
 
+  get count() {
+    return this.#refs.length;
+  }
+
   /** Yields `[code, pieces]` for one municipality at a time, so that few pieces are objects at once. */
   *byMunicipality(pointsOf, municipalityAt) {
-    const codes = Uint32Array.from(this.#shapes.toArray(), (shape) => {
+    const codes = columnOf(Uint32Array, this.#shapes.toArray(), (shape) => {
       const points = pointsOf(shape);
       return points.length > 0 ? municipalityAt(points[points.length >> 1]) : 0;
     });
@@ -64,7 +66,7 @@ export class StreetPieces {
     const points = pointsOf(this.#shapes.get(id));
     return {
       ref: this.#refs.get(id),
-      names: this.#names.values[this.#nameIds.get(id)].split(NAME_SEPARATOR),
+      names: this.#names.values[this.#nameIds.get(id)],
       prominence: this.#prominences.get(id),
       isWay,
       houseCode,

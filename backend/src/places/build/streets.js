@@ -1,15 +1,18 @@
 import { metresBetween } from '@taxi-request/common';
 import { CATEGORY } from '../categories.js';
-import { groupBy } from '../lists.js';
+import { groupBy } from '../../group-by.js';
 import { meaningOf } from '../text/vocabulary.js';
 import { toWords } from '../text/words.js';
 import { cellOf, NEIGHBOUR_STEPS } from './grid.js';
+import { Place } from './place.js';
 import { centreOf } from './shapes.js';
 
+// A street that runs this far from its middle is in no one district.
+const LONG_STREET_METRES = 1000;
 const MAX_NAMES = 8;
 const VOTES_OF_A_WAY = 20;
 
-/** Puts one municipality's ways and houses together. Gives places, with the `pieces` of each. */
+/** Puts one municipality's ways and houses together. Gives each `{ street, parts }`. */
 export function assembleStreets(pieces) {
   const spellings = groupBy(pieces, ({ names }) => names[0]);
   const namesakes = groupBy(spellings, ([name]) => meaningOf(toWords(name)).join(' ') || name);
@@ -48,15 +51,17 @@ function toStreet(pieces) {
   const backbone = ways.length > 0 ? ways : pieces;
   const prominence = backbone.reduce((sum, piece) => sum + piece.prominence, 0) / backbone.length;
   const size = Math.min(1.2, 0.5 * Math.log10(pieces.length));
-  return {
+  const points = backbone.flatMap((piece) => piece.points);
+  const street = new Place({
     // The lowest id is the oldest element, and so the likeliest to be in the next extract too.
     ref: backbone.reduce((lowest, { ref }) => Math.min(lowest, ref), Infinity),
     category: CATEGORY.street,
     names: namesByUse(pieces),
     importance: CATEGORY.street.importance + prominence + size,
-    ...middleOf(backbone.flatMap(({ points }) => points)),
-    pieces,
-  };
+  });
+  street.moveTo(middleOf(points));
+  street.isLong = points.some((point) => metresBetween(point, street) > LONG_STREET_METRES);
+  return { street, parts: pieces };
 }
 
 /** The spelling on the street's own ways first, then the one that most houses use. */
@@ -69,7 +74,7 @@ function namesByUse(pieces) {
     });
   }
   const [label, ...others] = [...votes.keys()].sort((a, b) => votes.get(b) - votes.get(a));
-  return [label[0].toUpperCase() + label.slice(1), ...others].slice(0, MAX_NAMES);
+  return [label.replace(/^\p{Ll}/u, (first) => first.toUpperCase()), ...others].slice(0, MAX_NAMES);
 }
 
 /** The point of the street nearest its centre, which for a bent street lies off it. */

@@ -27,5 +27,5 @@ export function attachTerminals(places) {
     terminal.names = airport.names.map((name) => `${name}, ${terminal.names[0]}`);
     terminal.translations = null;
   }
-  for (const [airport, { lat, lng }] of mainTerminals) Object.assign(airport, { lat, lng });
+  for (const [airport, terminal] of mainTerminals) airport.moveTo(terminal);
 }

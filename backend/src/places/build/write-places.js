@@ -1,58 +1,68 @@
 import { join } from 'node:path';
+import { groupBy } from '../../group-by.js';
 import { writeArrayFile } from '../../map/array-file.js';
-import { groupBy } from '../lists.js';
+import { buildExtents } from '../extents.js';
+import { columnOf } from '../lists.js';
 import { packPlaceTexts, PLACES_FILE } from '../place-table.js';
 import { provinceOf } from '../regions.js';
-import { buildExtents } from '../reverse.js';
+import { StreetGeometry } from '../street-geometry.js';
 import { buildWordIndex } from '../word-index/build-word-index.js';
 import { mergeDuplicates } from './merge-duplicates.js';
 import { favourResorts } from './resorts.js';
 import { indexSettlements } from './settlements.js';
 import { centreOf } from './shapes.js';
-import { StreetGeometry } from './street-geometry.js';
 import { assembleStreets } from './streets.js';
 import { attachTerminals } from './terminals.js';
 import { assignZones } from './zones.js';
 
 /** Turns what the scan collected into the place index. Whatever lies in no municipality is left out. */
-export function writePlaces({ places: named, pieces, pointsOf, municipalities, dir }) {
+export function writePlaces({ named, pieces, pointsOf, municipalities, dir, onProgress }) {
   const municipalityAt = (point) => Number(municipalities.at(point)?.code ?? 0);
-  const found = named.splice(0).filter((place) => locate(place, pointsOf, municipalityAt));
+  const found = named.places.filter((place, at) =>
+    locate(place, pointsOf(named.shapes.get(at)), municipalityAt),
+  );
   attachTerminals(found);
 
   const geometry = new StreetGeometry();
+  let done = 0;
   for (const [municipality, own] of pieces.byMunicipality(pointsOf, municipalityAt)) {
-    for (const { pieces: parts, ...street } of assembleStreets(own)) {
-      found.push({ ...street, municipality, geometry: geometry.add(parts) });
+    for (const { street, parts } of assembleStreets(own)) {
+      street.municipality = municipality;
+      street.geometry = geometry.add(parts);
+      found.push(street);
     }
+    done += own.length;
+    onProgress({ step: 'Putting streets together', done, total: pieces.count });
   }
 
-  const places = [
-    ...groupBy(found, ({ municipality }) => provinceOf(municipality)).values(),
-  ].flatMap(mergeDuplicates);
+  const provinces = [...groupBy(found, ({ municipality }) => provinceOf(municipality)).values()];
+  const places = provinces.flatMap((own, at) => {
+    onProgress({ step: 'Merging places', done: at, total: provinces.length });
+    return mergeDuplicates(own);
+  });
+
+  onProgress({ step: 'Indexing places' });
   const settlementsAround = indexSettlements(places);
   favourResorts(places, settlementsAround);
   places.sort((a, b) => b.importance - a.importance || a.ref - b.ref);
-
   const arrays = {
     ...buildWordIndex({ places, ...assignZones(places, { municipalities, settlementsAround }) }),
     ...packPlaceTexts(places),
     ...geometry.toArrays(),
-    refs: Float64Array.from(places, ({ ref }) => ref),
-    geometries: Uint32Array.from(places, (place) => place.geometry ?? 0),
+    refs: columnOf(Float64Array, places, ({ ref }) => ref),
+    geometries: columnOf(Uint32Array, places, (place) => place.geometry),
   };
   writeArrayFile(join(dir, PLACES_FILE), { ...arrays, extents: buildExtents(arrays) });
-  return { places: places.length, addresses: arrays.houses.length / 3 };
+  return { places: places.length, addresses: geometry.houseCount };
 }
 
 /** Sets a place's position and municipality, and says whether it has both. */
-function locate(place, pointsOf, municipalityAt) {
-  const points = pointsOf(place.shape);
+function locate(place, points, municipalityAt) {
   if (points.length === 0) return false;
   // The middle of a harbour or of a curved beach is in the sea; some of its outline is not.
-  for (const point of [centreOf(points), ...points]) {
-    const municipality = municipalityAt(point);
-    if (municipality) return Object.assign(place, point, { municipality });
-  }
-  return false;
+  return [centreOf(points), ...points].some((point) => {
+    place.moveTo(point);
+    place.municipality = municipalityAt(point);
+    return place.municipality > 0;
+  });
 }

@@ -34,7 +34,9 @@ export function assignZones(places, { municipalities, settlementsAround }) {
     ];
     return {
       zone: zones.numberOf(members.join(), members),
-      settlement: around.find((reach) => isClearlyIn(place, reach))?.settlement.names[0],
+      settlement: around
+        .filter((reach) => isClearlyIn(place, reach))
+        .sort((a, b) => obscurity(a) - obscurity(b))[0]?.settlement.names[0],
     };
   }
 
@@ -49,6 +51,7 @@ export function assignZones(places, { municipalities, settlementsAround }) {
 
   for (const place of places) {
     Object.assign(place, isSettlement(place) ? surroundingsOf(place) : sharedSurroundingsOf(place));
+    if (place.isLong) place.settlement = undefined;
   }
   return { localities: localities.values, zones: zones.values };
 }
@@ -58,3 +61,6 @@ const isClearlyIn = (place, { settlement, remoteness }) =>
   settlement.municipality === place.municipality &&
   settlement.category !== CATEGORY.neighbourhood &&
   remoteness < 0.6;
+
+/** Of two settlements about as near, the better known says more. */
+const obscurity = ({ settlement, remoteness }) => remoteness - settlement.importance / 10;

@@ -24,8 +24,8 @@ export const READING = {
   abbreviation: 2.5,
   /** By the number of edits. */
   typo: [0, 2.6, 5],
-  /** Added when the map has the word as typed, by how many places use it: one may be a typo itself. */
-  typoOfKnownWord: [0, 2, 2.6, 3.2, 3.8, 4.4],
+  /** Added when the map has the word as typed, by how many places use it. With more, it is no typo. */
+  typoOfKnownWord: [0, 2, 2.6, 3.2, 3.8],
   typoInPrefix: 2,
 };
 

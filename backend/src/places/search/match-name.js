@@ -58,7 +58,7 @@ export function matchName(index, marks, words, place, from, to) {
     isNamed ||= isTyped;
     isStartTyped ??= isTyped;
   }
-  cost += (NAME.untypedShare / nameWeight + NAME.untypedWord) * untypedWeight;
+  cost += untypedCost(untypedWeight, nameWeight);
   if (isStartTyped === false && CATEGORIES[categories[place]].family === 'settlement') {
     cost += NAME.untypedStartOfSettlement;
   }
@@ -70,6 +70,10 @@ export function matchName(index, marks, words, place, from, to) {
   }
   return { cost, house: number?.house ?? null };
 }
+
+/** What it costs to leave some of a name untyped. */
+export const untypedCost = (untypedWeight, nameWeight) =>
+  (NAME.untypedShare / nameWeight + NAME.untypedWord) * untypedWeight;
 
 /** The position of the name's word, not yet used, that a typed word reads most cheaply as; or -1. */
 function closestWord(placeWords, marks, typed, from, to, used) {

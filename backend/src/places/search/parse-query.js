@@ -1,10 +1,23 @@
-import { LIMITS } from '@taxi-request/common';
 import { provinceOf } from '../regions.js';
 import { toWords } from '../text/words.js';
 
 const POSTCODE = /\b(?:e-|c\.?p\.? ?)?((?:0[1-9]|[1-4]\d|5[0-2])\d{3})\b/i;
 const COUNTRY = /,\s*(?:espa[ñn]a|espanya)\W*$|(?<=\S[\s,]+)(?:spain|spanien)\W*$/i;
 const COUNTRY_AFTER_POSTCODE = /(?<!\bde)\s(?:espa[ñn]a|espanya)\W*$/i;
+
+const REQUEST =
+  /^\s*(?:take me|taxi|go|drive|ll[eé]v[ae]me|ir|fahrt|bitte)\s+(?:to|a|al|nach|zum|zur)\s+(?=\S)/i;
+const COORDINATES = /^\W*?(\d{2}[.,]\d{3,})\s*[,;\s]\s*(-?\d{1,2}[.,]\d{3,})\W*$/;
+
+/** The `{ lat, lng }` of a query such as "36.7213, -4.4214", as map apps share them; else null. */
+export function parseCoordinates(text) {
+  const [lat, lng] =
+    text
+      .match(COORDINATES)
+      ?.slice(1)
+      .map((number) => Number(number.replace(',', '.'))) ?? [];
+  return lat <= 90 ? { lat, lng } : null;
+}
 
 /** The parts of an address that help a postman but not a map, and what each is replaced by. */
 const ADDRESS_NOISE = [
@@ -35,12 +48,9 @@ const ADDRESS_NOISE = [
  * post needs, and the province that its postcode names (0 when it has none).
  */
 export function parseQuery(text) {
-  let rest = text
-    .slice(0, LIMITS.queryLength)
-    .normalize()
-    .replace(/[\n\r;|]/g, ',');
+  let rest = text.normalize().replace(/[\n\r;|]/g, ',');
   const postcode = rest.match(POSTCODE)?.[1];
-  rest = rest.replace(COUNTRY, '');
+  rest = rest.replace(REQUEST, '').replace(COUNTRY, '');
   if (postcode) rest = rest.replace(POSTCODE, ',').replace(COUNTRY_AFTER_POSTCODE, '');
   for (const [noise, replacement] of ADDRESS_NOISE) rest = rest.replace(noise, replacement);
   return {

@@ -1,3 +1,4 @@
+import { packPairs } from '../lists.js';
 import { synonymsOf, VOCABULARY } from '../text/vocabulary.js';
 import { findPrefix, findWord } from '../word-index/trie.js';
 import { findTypos } from '../word-index/typos.js';
@@ -6,7 +7,6 @@ import { READING } from './costs.js';
 
 const LETTERS_FOR = { translation: 3, abbreviation: 3, oneTypo: 4, typoInPrefix: 5, twoTypos: 7 };
 
-const stepOf = (steps, count) => steps[Math.min(count, steps.length - 1)];
 const single = (id, cost) => ({ from: id, to: id + 1, cost });
 
 /**
@@ -15,20 +15,17 @@ const single = (id, cost) => ({ from: id, to: id + 1, cost });
  * Whether a word looks misspelt is judged by `spellingIndex`.
  */
 export function createWordReader(index, spellingIndex) {
-  const vocabulary = VOCABULARY.map((word) => ({
-    id: findWord(index, word),
-    synonyms: synonymsOf(word).map((synonym) => findWord(index, synonym)),
-  })).sort((a, b) => a.id - b.id);
+  const [synonymStarts, synonyms] = packPairs(index.wordWeights.length, (add) => {
+    for (const word of VOCABULARY) {
+      for (const synonym of synonymsOf(word)) add(findWord(index, word), findWord(index, synonym));
+    }
+  });
 
   /** "Flugh" and "flughafn" mean "aeropuerto" too, by way of "flughafen". */
-  function translations({ from, to, cost }) {
-    const found = [];
-    for (const { id, synonyms } of vocabulary) {
-      if (id >= to) break;
-      if (id >= from) found.push(...synonyms.map((word) => single(word, cost + READING.synonym)));
-    }
-    return found;
-  }
+  const translations = ({ from, to, cost }) =>
+    Array.from(new Set(synonyms.subarray(synonymStarts[from], synonymStarts[to])), (word) =>
+      single(word, cost + READING.synonym),
+    );
 
   return (words, at) => {
     const text = words[at];
@@ -52,18 +49,18 @@ function guessesAt(index, text, { isLast, uses, isKnownStart }) {
   const guesses = [];
   const longer = findPrefix(index, text);
   if (longer && isLast) {
-    guesses.push({ ...longer, cost: stepOf(READING.prefix, length) });
+    guesses.push({ ...longer, cost: READING.prefix[length] ?? READING.prefix.at(-1) });
   } else if (longer && !isKnown && length >= LETTERS_FOR.abbreviation) {
     guesses.push({ ...longer, cost: READING.abbreviation });
   }
-  if (length < LETTERS_FOR.oneTypo) return guesses;
+  if (length < LETTERS_FOR.oneTypo || uses >= READING.typoOfKnownWord.length) return guesses;
 
   const typos = findTypos(index, text, {
     maxEdits: length >= LETTERS_FOR.twoTypos && !isKnown ? 2 : 1,
     asPrefix: isLast && !isKnownStart && length >= LETTERS_FOR.typoInPrefix,
   });
   for (const { from, to, edits, isWhole } of typos) {
-    const doubt = stepOf(READING.typoOfKnownWord, uses) + (isWhole ? 0 : READING.typoInPrefix);
+    const doubt = READING.typoOfKnownWord[uses] + (isWhole ? 0 : READING.typoInPrefix);
     guesses.push({ from, to, cost: READING.typo[edits] + doubt });
   }
   return guesses;

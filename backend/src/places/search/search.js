@@ -1,8 +1,9 @@
+import { LIMITS } from '@taxi-request/common';
 import { airportPlace } from '../airports.js';
 import { createBias } from './bias.js';
 import { createFinder } from './finder.js';
 import { Hits } from './hits.js';
-import { parseQuery } from './parse-query.js';
+import { parseCoordinates, parseQuery } from './parse-query.js';
 import { prepareRecords } from './reference-places.js';
 import { wordingsOf } from './wordings.js';
 
@@ -12,11 +13,15 @@ const DEFAULT_LIMIT = 8;
 const SPARE_HITS = 4;
 
 /** Gives `search(text, { records, near, language, limit })`: places, best first. */
-export function createSearch(mapIndex, { describe, municipalities }) {
+export function createSearch(mapIndex, { describe, reverse, municipalities }) {
   const findOnMap = createFinder(mapIndex);
   const preparedRecords = new WeakMap();
 
-  return (text, { records, near, language, limit = DEFAULT_LIMIT }) => {
+  return (typed, { records, near, language, limit = DEFAULT_LIMIT }) => {
+    const text = typed.slice(0, LIMITS.queryLength);
+    const point = parseCoordinates(text);
+    if (point) return municipalities.at(point) ? [reverse(point, { records, language })] : [];
+
     if (!preparedRecords.has(records)) {
       preparedRecords.set(records, prepareRecords(records, { mapIndex, municipalities }));
     }

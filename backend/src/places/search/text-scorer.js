@@ -3,7 +3,7 @@ import { findHouse } from '../houses.js';
 import { END_OF_NAME } from '../word-index/build-word-index.js';
 import { findWord } from '../word-index/trie.js';
 import { BONUS, ELSEWHERE, NAME } from './costs.js';
-import { matchName } from './match-name.js';
+import { matchName, untypedCost } from './match-name.js';
 import { Surroundings } from './surroundings.js';
 import { TypedWord } from './typed-word.js';
 import { WordMarks } from './word-marks.js';
@@ -21,6 +21,11 @@ export class TextScorer {
   #categoryWords;
   #categoryMasks;
   #words;
+  #readings;
+  #absent;
+
+  /** The least that the words marked absent cost any place. */
+  leastCostOfAbsentWords = 0;
 
   constructor(index) {
     this.#index = index;
@@ -38,11 +43,25 @@ export class TextScorer {
       own.reduce((mask, word) => mask | this.#marks.masks[word], 0),
     );
     this.#words = words.map((word) => new TypedWord(word));
+    this.#readings = readings;
+    this.#absent = 0;
+    this.leastCostOfAbsentWords = 0;
+  }
+
+  /** Notes that no place still to come has the typed word in its name. */
+  markAbsent(typed) {
+    const word = this.#words[typed];
+    this.#absent |= 1 << typed;
+    if (word.houseCode) return;
+    const isCategory = this.#categoryMasks.some((mask) => mask & (1 << typed));
+    this.leastCostOfAbsentWords += isCategory
+      ? 0
+      : Math.min(word.missingCost(true), this.#surroundings.leastReading(this.#readings[typed]));
   }
 
   /** `{ cost, house }` for the best of a place's names; null when none costs less than `limit`. */
   match(place, limit) {
-    if (this.#leastCost(place) >= limit) return null;
+    if (this.#isHopeless(place, limit)) return null;
     this.#lookElsewhere(place);
 
     const { placeStarts, placeWords } = this.#index;
@@ -58,22 +77,47 @@ export class TextScorer {
     return best;
   }
 
-  /** A quick lower bound, which turns away most candidates. */
-  #leastCost(place) {
-    const { placeStarts, placeWords, categories, zones } = this.#index;
+  /** Two quick lower bounds turn away most candidates, the first without reading their names. */
+  #isHopeless(place, limit) {
+    const { placeStarts, placeWords, wordWeights, categories, zones } = this.#index;
     const { masks } = this.#marks;
     const category = categories[place];
-    let found = this.#categoryMasks[category];
-    for (let at = placeStarts[place]; at < placeStarts[place + 1]; at++) {
-      found |= masks[placeWords[at]];
-    }
-    if (found !== (1 << this.#words.length) - 1) found |= this.#surroundings.maskOf(zones[place]);
+    const isStreet = IS_STREET[category];
+    if (this.leastCostOfAbsentWords - BONUS.houseNumber >= limit) return true;
 
+    const everyWord = (1 << this.#words.length) - 1;
+    let lacking = everyWord & ~this.#categoryMasks[category];
+    if (lacking & this.#absent) {
+      lacking &= ~this.#surroundings.maskOf(zones[place]);
+      if (this.#costOfLacking(lacking & this.#absent, isStreet) >= limit) return true;
+    }
+
+    let leastUntyped = Infinity;
+    let nameWeight = 0;
+    let untypedWeight = 0;
+    for (let at = placeStarts[place]; at < placeStarts[place + 1]; at++) {
+      const word = placeWords[at];
+      if (word === END_OF_NAME) {
+        leastUntyped = Math.min(leastUntyped, untypedCost(untypedWeight, nameWeight));
+        nameWeight = untypedWeight = 0;
+        continue;
+      }
+      lacking &= ~masks[word];
+      nameWeight += wordWeights[word];
+      if (!masks[word]) untypedWeight += wordWeights[word];
+    }
+    const left = limit - leastUntyped - this.leastCostOfAbsentWords;
+    if (left + BONUS.houseNumber <= 0) return true;
+    if (lacking) lacking &= ~this.#surroundings.maskOf(zones[place]);
+    return this.#costOfLacking(lacking, isStreet) + leastUntyped >= limit;
+  }
+
+  #costOfLacking(lacking, isStreet) {
     let cost = 0;
     for (let typed = 0; typed < this.#words.length; typed++) {
       const word = this.#words[typed];
-      if (IS_STREET[category] && word.houseCode) cost -= BONUS.houseNumber;
-      else if (!(found & (1 << typed))) cost += word.missingCost(IS_STREET[category]);
+      if (isStreet && word.houseCode) cost -= BONUS.houseNumber;
+      else if (lacking & (1 << typed)) cost += word.missingCost(isStreet);
     }
     return cost;
   }

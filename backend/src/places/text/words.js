@@ -1,3 +1,4 @@
+const PLAIN = /^[\w ,'-]*$/;
 const GEMINATE_L = /l[·.•‧∙]l/g;
 const APOSTROPHE = /[’‘`´ʼ′]/g;
 const POSSESSIVE = /(?<=[a-z]{2})'s\b/g;
@@ -5,6 +6,7 @@ const LETTERS_WITHOUT_ACCENT = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l',
 
 /** Lower case without accents, with each way of typing an apostrophe or a Catalan "l·l" made one. */
 export function fold(text) {
+  if (PLAIN.test(text)) return text.toLowerCase();
   return text
     .replace(APOSTROPHE, "'")
     .normalize('NFKD')

@@ -1,4 +1,4 @@
-import { ListPacker, Numbering, packPairs } from '../lists.js';
+import { columnOf, ListPacker, Numbering, packPairs } from '../lists.js';
 import { VOCABULARY, weightOf, WEIGHTS } from '../text/vocabulary.js';
 import { toWords } from '../text/words.js';
 import { buildTrie } from './trie.js';
@@ -48,7 +48,7 @@ export function buildWordIndex({ places, localities, zones }) {
   const zonePacker = new ListPacker(Uint32Array);
   for (const zone of zones) zonePacker.add(zone);
   const [zoneStarts, zoneLocalities] = zonePacker.toArrays();
-  const column = (Type, valueOf) => Type.from(places, valueOf);
+  const column = (Type, valueOf) => columnOf(Type, places, valueOf);
   return {
     ...buildTrie(words),
     ...{ wordWeights, postingStarts, postings, placeStarts, placeWords },

@@ -1,5 +1,5 @@
 import { metresBetween } from '@taxi-request/common';
-import { groupBy } from '../../lists.js';
+import { groupBy } from '../../../group-by.js';
 import { kindOfWord, meaningOf } from '../../text/vocabulary.js';
 import { toWords } from '../../text/words.js';
 import { mangle } from './manglings.js';

@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 import { readArrayFile } from '../../../map/array-file.js';
-import { forEachHouse } from '../../houses.js';
+
 import { formatMunicipalityCode } from '../../municipality-code.js';
 import { createDescriber, PLACES_FILE } from '../../place-table.js';
+import { forEachHouse } from '../../street-geometry.js';
 
 /** Every place of the index in `dir`, as search shows it, with its `municipality`, `labelIn(language)` and `houses()`. */
 export function listPlaces(dir, municipalities) {

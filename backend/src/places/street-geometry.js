@@ -1,11 +1,12 @@
 import { METRES_PER_DEGREE } from '@taxi-request/common';
 import simplify from 'simplify-js';
-import { ListPacker } from '../lists.js';
+import { ListPacker } from './lists.js';
 
 const TOLERANCE_DEGREES = 4 / METRES_PER_DEGREE;
 
 /** Parts the ways of a street in its list of line points: no place in Spain lies at 0°, 0°. */
-export const LINE_BREAK = 0;
+const LINE_BREAK = 0;
+const HOUSE_FIELDS = 3;
 
 const toE7 = (degrees) => Math.round(degrees * 1e7);
 
@@ -29,6 +30,10 @@ export class StreetGeometry {
     return this.#lines.add(pieces.filter(({ isWay }) => isWay).flatMap(lineOf));
   }
 
+  get houseCount() {
+    return this.#houses.values.length / HOUSE_FIELDS;
+  }
+
   toArrays() {
     const [houseStarts, houses] = this.#houses.toArrays();
     const [lineStarts, lines] = this.#lines.toArrays();
@@ -41,4 +46,21 @@ function lineOf({ points }) {
   return simplify(line, TOLERANCE_DEGREES)
     .flatMap(({ x, y }) => [toE7(y), toE7(x)])
     .concat(LINE_BREAK, LINE_BREAK);
+}
+
+/** Calls `visit(code, lat, lng)` for each numbered house of a place. */
+export function forEachHouse({ geometries, houseStarts, houses }, place, visit) {
+  const geometry = geometries[place];
+  for (let at = houseStarts[geometry]; at < houseStarts[geometry + 1]; at += HOUSE_FIELDS) {
+    visit(houses[at], houses[at + 1] / 1e7, houses[at + 2] / 1e7);
+  }
+}
+
+/** Calls `visit(fromLat, fromLng, toLat, toLng)` for each straight stretch of a street. */
+export function forEachSegment({ geometries, lineStarts, lines }, place, visit) {
+  const geometry = geometries[place];
+  for (let at = lineStarts[geometry]; at + 2 < lineStarts[geometry + 1]; at += 2) {
+    if (lines[at] === LINE_BREAK || lines[at + 2] === LINE_BREAK) continue;
+    visit(lines[at] / 1e7, lines[at + 1] / 1e7, lines[at + 2] / 1e7, lines[at + 3] / 1e7);
+  }
 }
