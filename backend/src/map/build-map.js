@@ -8,7 +8,13 @@ import { replaceMap } from './map-store.js';
 // A process of its own gets a heap fit for Spain with no flag for the user to set, and hands every
 // byte back before the server starts.
 const BUILD_PROCESS = path.join(import.meta.dirname, 'build-process.js');
-const NODE_OPTIONS = ['--max-old-space-size=4096', '--max-semi-space-size=64', '--expose-gc'];
+const NODE_OPTIONS = [
+  '--max-old-space-size=4096',
+  '--max-semi-space-size=64',
+  // Left alone, V8 lets a heap this large fill with garbage to four times what is alive.
+  '--heap-growing-percent=30',
+  '--expose-gc',
+];
 
 /** What is remembered of a source file, to notice later that it has changed. */
 export function describeSource(file) {

@@ -28,17 +28,17 @@ export async function buildParts({ files, dir, onProgress }) {
   }
 
   await finish('boundaries', 'Joining boundaries');
-  if (counts.boundaries.municipalities === 0) {
-    throw new Refusal(
-      'bad_extract',
-      `No whole Spanish municipality is in ${files.join(', ')}. ` +
-        'The map needs its boundaries: use a complete extract of a region or of Spain.',
-    );
-  }
+  if (counts.boundaries.municipalities === 0) throw lacking('whole Spanish municipality', files);
   const municipalities = openMunicipalities(dir);
   await finish('tiles', 'Preparing tiles', municipalities);
   await finish('places', 'Indexing places', municipalities);
   await finish('roads', 'Preparing roads', municipalities);
   municipalities.close();
+  if (counts.roads.segments === 0) throw lacking('road for cars', files);
   return counts;
+}
+
+function lacking(what, files) {
+  const advice = 'Use a complete extract of Spain or of one of its regions.';
+  return new Refusal('bad_extract', `No ${what} is in ${files.join(', ')}. ${advice}`);
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -17,7 +18,8 @@ const buildsInProgress = new Set();
 export async function readManifest(mapDir) {
   try {
     const manifest = JSON.parse(await readFile(path.join(mapDir, MANIFEST), 'utf8'));
-    return { ...manifest, dir: path.join(mapDir, manifest.build) };
+    const dir = path.join(mapDir, manifest.build);
+    return existsSync(dir) ? { ...manifest, dir } : null;
   } catch (error) {
     if (error.code === 'ENOENT' || error instanceof SyntaxError) return null;
     throw error;

@@ -70,7 +70,7 @@ function chooseAndBuild(job) {
 function parseMapSource(text) {
   const toPath = (typed) => path.resolve(PROJECT_ROOT, typed);
   const parts = existsSync(toPath(text)) ? [text] : text.split(',').map((part) => part.trim());
-  return parts.filter(Boolean).map((part) => parseSource(part, toPath));
+  return parts.map((part) => parseSource(part, toPath));
 }
 
 async function downloadOrSample(job) {

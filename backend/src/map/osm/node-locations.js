@@ -1,4 +1,23 @@
+import { GrowableArray } from '../growable-array.js';
 import { SortedIds } from './sorted-ids.js';
+
+/** The ids of the nodes whose positions the collectors ask for. */
+export class WantedNodes {
+  #ids = new GrowableArray(Float64Array);
+  #lastAdded = null;
+
+  add(refs) {
+    // Several collectors in a row want the same road.
+    if (refs !== this.#lastAdded) this.#ids.pushAll(refs);
+    this.#lastAdded = refs;
+  }
+
+  takeIds() {
+    const ids = this.#ids.toArray();
+    this.#ids = null;
+    return ids;
+  }
+}
 
 /** The positions of the nodes that the collectors asked for, under dense indexes. */
 export class NodeLocations {

@@ -1,6 +1,6 @@
 import { GrowableArray } from '../growable-array.js';
 import { DataBlock } from './data-block.js';
-import { NodeLocations } from './node-locations.js';
+import { NodeLocations, WantedNodes } from './node-locations.js';
 import { PbfFile } from './pbf-file.js';
 import { SortedIds } from './sorted-ids.js';
 
@@ -28,8 +28,7 @@ export async function scanExtracts(paths, collectors, { onProgress = () => {} } 
       }
     });
 
-    const wantedIds = new GrowableArray(Float64Array);
-    const wanted = { add: (refs) => wantedIds.pushAll(refs) };
+    const wanted = new WantedNodes();
     const forWays = listeners('way');
     scan.pass('ways', (ways, isNew) => {
       for (const way of ways) {
@@ -37,7 +36,7 @@ export async function scanExtracts(paths, collectors, { onProgress = () => {} } 
       }
     });
 
-    const locations = new NodeLocations(wantedIds.toArray());
+    const locations = new NodeLocations(wanted.takeIds());
     const forNodes = listeners('node');
     scan.pass('nodes', (nodes, isNew) => {
       locations.fill(nodes);

@@ -9,7 +9,7 @@ const CATALAN_PROVINCES = ['07', '08', '17', '43'];
 
 const WORDS = {
   es: {
-    avenue: 'Avenida',
+    avenues: ['Avenida', 'Bulevar'],
     streets: ['Calle', 'Pasaje', 'Camino', 'Paseo', 'Ronda', 'Travesía'],
     names: `del Mar, Mayor, del Sol, de la Luna, del Faro, del Mercado, de las Flores, de la Fuente,
       del Olivo, del Naranjo, de la Palmera, del Pino, del Molino, de la Ermita, del Río, de la Brisa,
@@ -17,7 +17,7 @@ const WORDS = {
       de la Viña, del Almendro, de la Sierra, del Alba, de la Estrella, del Levante`,
   },
   ca: {
-    avenue: 'Avinguda',
+    avenues: ['Avinguda', 'Rambla'],
     streets: ['Carrer', 'Passatge', 'Camí', 'Passeig', 'Ronda', 'Travessera'],
     names: `del Mar, Major, del Sol, de la Lluna, del Far, del Mercat, de les Flors, de la Font,
       de l'Olivera, del Taronger, de la Palmera, del Pi, del Molí, de l'Ermita, del Riu, de la Brisa,
@@ -30,11 +30,11 @@ const WORDS = {
 export function createStreetNamer(code) {
   const words = WORDS[CATALAN_PROVINCES.includes(code.slice(0, 2)) ? 'ca' : 'es'];
   const names = words.names.split(/,\s*/);
-  let [streets, avenues] = [0, 0];
+  const used = { avenues: 0, streets: 0 };
   return (isAvenue) => {
-    if (isAvenue) return `${words.avenue} ${names[avenues++]}`;
-    const number = streets++;
-    return `${words.streets[Math.floor(number / names.length)]} ${names[number % names.length]}`;
+    const kind = isAvenue ? 'avenues' : 'streets';
+    const number = used[kind]++;
+    return `${words[kind][Math.floor(number / names.length)]} ${names[number % names.length]}`;
   };
 }
 

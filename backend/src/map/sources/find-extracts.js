@@ -17,7 +17,7 @@ export function extractsIn(dir) {
 
 /** What a person typed, as a source: an absolute path, a region's name or `SAMPLE`. */
 export function parseSource(typed, toPath) {
-  if (existsSync(toPath(typed))) return toPath(typed);
+  if (typed && existsSync(toPath(typed))) return toPath(typed);
   const name = typed === SAMPLE ? SAMPLE : regionNamed(typed);
   if (name) return name;
   throw new Refusal(
@@ -36,7 +36,7 @@ export async function extractsOf(sources, settings, { refresh, onProgress }) {
   const local = sources.filter((source) => !regions.includes(source)).flatMap(extractsAt);
   const due = regions.filter((region) => refresh || !existsSync(regionFile(dir, region)));
   await downloadRegions(due, { baseUrl: settings.mapDownloadUrl, dir, onProgress });
-  return [...new Set([...local, ...regions.map((region) => regionFile(dir, region))])];
+  return [...new Set([...local, ...regions.map((region) => regionFile(dir, region)).sort()])];
 }
 
 function extractsAt(location) {

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { statSync, truncateSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { createTempDir } from '../../testing/temp-dir.js';
+import { readArrayFile, writeArrayFile } from '../array-file.js';
+import { GrowableArray } from '../growable-array.js';
+
+const newFile = () => path.join(createTempDir(), 'arrays.bin');
+
+test('arrays come back as written, views and empty ones included', () => {
+  const arrays = {
+    odd: Uint8Array.of(1, 2, 3),
+    view: Float64Array.of(0, 2 ** 40, -1.5, 0).subarray(1, 3),
+    empty: new Int32Array(),
+  };
+  const file = newFile();
+  writeArrayFile(file, arrays, { name: 'Málaga' });
+  assert.deepEqual(readArrayFile(file), { arrays, meta: { name: 'Málaga' } });
+});
+
+test('a file cut short is refused', () => {
+  const file = newFile();
+  writeArrayFile(file, { values: new Int32Array(100) });
+  truncateSync(file, statSync(file).size - 1);
+  assert.throws(() => readArrayFile(file), { code: 'bad_map', message: /incomplete/ });
+});
+
+test('a growable array keeps its values as it grows', () => {
+  const values = Array.from({ length: 20_000 }, (_, i) => i * 1e9);
+  const array = new GrowableArray(Float64Array);
+  values.slice(0, 1500).forEach((value) => array.push(value));
+  array.pushAll(values.slice(1500));
+  assert.deepEqual([...array.toArray()], values);
+});

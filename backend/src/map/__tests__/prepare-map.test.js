@@ -1,0 +1,150 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { describe, test } from 'node:test';
+import { parseSettings } from '../../settings.js';
+import { createTempDir } from '../../testing/temp-dir.js';
+import { prepareMap } from '../prepare-map.js';
+import { oneTown } from './drawn-extract.js';
+import { startExtractServer } from './extract-server.js';
+
+/** A data folder, two empty folders to search, and a download server with nothing on it. */
+async function setUp(t) {
+  const server = await startExtractServer(t);
+  const settings = parseSettings({ DATA_DIR: createTempDir(), MAP_DOWNLOAD_URL: server.url });
+  const searchDirs = [createTempDir(), createTempDir()];
+  const said = [];
+  const quiet = { log: (line) => said.push(line), showProgress: (work) => work(() => {}) };
+  const prepare = (changes, options) =>
+    prepareMap({ ...settings, ...changes }, { ...quiet, searchDirs, ...options });
+  return { server, settings, searchDirs, said, prepare };
+}
+
+const writeTown = (dir, name = 'Town') => oneTown(name).write(path.join(dir, 'town.osm.pbf'));
+const pathsOf = ({ sources }) => sources.map((source) => source.path);
+
+describe('preparing the map', { concurrency: true }, () => {
+  test('MAP_SOURCE outranks the first folder with extracts, which outranks the next', async (t) => {
+    const { server, searchDirs, prepare } = await setUp(t);
+    const second = await writeTown(searchDirs[1]);
+    assert.deepEqual(pathsOf(await prepare()), [second]);
+    const first = await writeTown(searchDirs[0]);
+    assert.deepEqual(pathsOf(await prepare()), [first]);
+    assert.deepEqual(pathsOf(await prepare({ mapSource: `${searchDirs[1]}, ${first}` })), [
+      second,
+      first,
+    ]);
+    assert.deepEqual(server.requests, []);
+  });
+
+  test('it builds again only when a source or the format has changed', async (t) => {
+    const { settings, searchDirs, prepare } = await setUp(t);
+    await writeTown(searchDirs[0]);
+    const first = await prepare();
+    assert.equal((await prepare()).dir, first.dir);
+
+    const file = await writeTown(searchDirs[0], 'Renamed town');
+    const second = await prepare();
+    assert.notEqual(second.dir, first.dir);
+
+    writeFileSync(
+      path.join(settings.mapDir, 'manifest.json'),
+      JSON.stringify({ ...second, formatVersion: 0 }),
+    );
+    const third = await prepare();
+    assert.notEqual(third.dir, second.dir);
+
+    rmSync(third.dir, { recursive: true });
+    const fourth = await prepare();
+    assert.ok(existsSync(fourth.dir));
+
+    rmSync(file);
+    assert.equal((await prepare()).dir, fourth.dir, 'a map outlives its extracts');
+    await assert.rejects(prepare({}, { rebuild: true }), { code: 'download_failed' });
+  });
+
+  test('a start keeps to the sources that were last asked for', async (t) => {
+    const { searchDirs, prepare } = await setUp(t);
+    const usual = await writeTown(searchDirs[0]);
+    const chosen = await writeTown(createTempDir());
+    const { dir } = await prepare({}, { requested: [chosen], rebuild: true });
+    assert.equal((await prepare()).dir, dir);
+    assert.deepEqual(pathsOf(await prepare({}, { rebuild: true })), [usual]);
+  });
+
+  test('with no extracts it downloads Spain and the Canaries, once', async (t) => {
+    const { server, prepare } = await setUp(t);
+    const bytes = readFileSync(await oneTown('Town').write());
+    for (const region of ['europe/spain', 'africa/canary-islands']) server.publish(region, bytes);
+    const map = await prepare();
+    assert.equal(map.sample, false);
+    assert.deepEqual(
+      pathsOf(map)
+        .map((file) => path.basename(file))
+        .sort(),
+      ['canary-islands.osm.pbf', 'spain.osm.pbf'],
+    );
+
+    const searchDirs = [path.dirname(pathsOf(map)[0])];
+    assert.equal((await prepare({}, { searchDirs })).dir, map.dir);
+    assert.equal(server.requests.length, 4);
+  });
+
+  test('offline it says why and uses the sample, which production refuses and real data replaces', async (t) => {
+    const { server, searchDirs, said, prepare } = await setUp(t);
+    server.stop();
+    const sample = await prepare();
+    assert.equal(sample.sample, true);
+    assert.match(said.join('\n'), /Could not download .*ECONNREFUSED[^]*SAMPLE MAP/);
+
+    said.length = 0;
+    assert.equal((await prepare()).dir, sample.dir);
+    assert.deepEqual(
+      said.map((line) => line.includes('SAMPLE MAP')),
+      [true],
+      'no second download',
+    );
+
+    await assert.rejects(prepare({ production: true }), { code: 'sample_in_production' });
+    await assert.rejects(prepare({ production: true, mapSource: 'sample' }), {
+      code: 'sample_in_production',
+    });
+    await writeTown(searchDirs[0]);
+    assert.equal((await prepare()).sample, false);
+  });
+
+  test('a source that names nothing is refused', async (t) => {
+    const { prepare } = await setUp(t);
+    const refused = (mapSource, message) =>
+      assert.rejects(prepare({ mapSource }), { code: 'bad_source', message });
+    await refused('atlantis', /"atlantis" is not a file, a folder or a region[^]*andalucia/);
+    await refused(',', /not a file/);
+    await refused(createTempDir(), /holds no .osm.pbf/);
+    await refused('sample,madrid', /cannot be combined/);
+  });
+});
+
+test('the command builds from a path as typed, and reports a bad file without a stack', async () => {
+  const typedIn = createTempDir();
+  await writeTown(typedIn);
+  writeFileSync(path.join(typedIn, 'page.osm.pbf'), '<html></html>');
+  const env = { ...process.env, DATA_DIR: createTempDir(), INIT_CWD: typedIn };
+  const run = (source) =>
+    spawnSync(process.execPath, [path.join(import.meta.dirname, '..', 'cli.js'), source], {
+      env,
+      encoding: 'utf8',
+    });
+
+  const good = run('town.osm.pbf');
+  assert.equal(good.status, 0);
+  assert.match(good.stdout, /Built .*map/);
+  assert.match(good.stderr, /100%.*Reading ways/);
+
+  const bad = run('page.osm.pbf');
+  assert.equal(bad.status, 1);
+  assert.equal(
+    bad.stderr,
+    `${path.join(typedIn, 'page.osm.pbf')} is not an OSM PBF file (.osm.pbf).\n`,
+  );
+});
