@@ -23,6 +23,7 @@ async function outcomeOf(job) {
     const counts = await buildParts({ ...job, onProgress });
     const { maxRSS, userCPUTime, systemCPUTime } = process.resourceUsage();
     const cost = {
+      seconds: Math.round(process.uptime()),
       peakMegabytes: Math.round(maxRSS / 1024),
       cpuSeconds: Math.round((userCPUTime + systemCPUTime) / 1e5) / 10,
     };
