@@ -30,6 +30,11 @@ async function outcomeOf(job) {
     return { result: { counts, cost } };
   } catch (error) {
     if (error instanceof Refusal) return { refusal: { code: error.code, message: error.message } };
+    // A full disk or an unreadable file is for the user to put right, and is no fault of the code.
+    if (error.syscall)
+      return {
+        refusal: { code: 'build_stopped', message: `The map was not built: ${error.message}` },
+      };
     return { fault: error.stack };
   }
 }

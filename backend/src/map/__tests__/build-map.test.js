@@ -38,6 +38,7 @@ test('a bad extract is refused and the previous map stays', async () => {
   const cases = [
     [truncated, /truncated/],
     [import.meta.filename, /not an OSM PBF/],
+    [createTempDir(), /not built|not an OSM PBF/],
     [noBoundaries, /No whole Spanish municipality/],
     [await noRoads.write(), /No road/],
   ];

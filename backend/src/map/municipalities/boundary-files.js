@@ -21,7 +21,8 @@ export function writeBoundaries(dir, boundaries) {
     writeFileSync(file, lngE7);
     records.push(record);
     boxes.push(least(lngE7), least(latE7), most(lngE7), most(latE7));
-    firstRing.push(allRingEnds.push(...ringEnds));
+    for (const end of ringEnds) allRingEnds.push(end);
+    firstRing.push(allRingEnds.length);
     firstPoint.push(firstPoint.at(-1) + latE7.length);
   }
   closeSync(file);

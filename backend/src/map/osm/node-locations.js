@@ -6,6 +6,7 @@ export class WantedNodes {
   #ids = new GrowableArray(Float64Array);
   #lastAdded = null;
 
+  /** `refs` must not be an array that the caller fills again. */
   add(refs) {
     // Several collectors in a row want the same road.
     if (refs !== this.#lastAdded) this.#ids.pushAll(refs);

@@ -1,4 +1,5 @@
 import simplify from 'simplify-js';
+import { printable } from '../../terminal/printable.js';
 import { E7 } from '../osm/pbf-format.js';
 import { PageWriter } from './feature-pages.js';
 import { DETAIL_LEVELS, MAX_ZOOM, project, worldUnits } from './grid.js';
@@ -10,6 +11,7 @@ const SIMPLIFY_UNITS = 1;
 /** A street's name is laid along a stretch that strays less than this from a straight line. */
 const STRAIGHT_UNITS = 30;
 const MIN_LABELLED_UNITS = 200;
+const MAX_LABEL_LENGTH = 60;
 const ORDER_BITS = 14;
 const ORDER_INDEX_RANGE = 2 ** (53 - 2 * ORDER_BITS);
 
@@ -30,15 +32,16 @@ export function createTileCollector() {
       const kind = ROAD_KINDS.get(isLink ? value.slice(0, -'_link'.length) : value);
       if (kind === undefined) return;
       const minZoom = Math.max(ROADS[kind].minZoom, isLink ? LINK_MIN_ZOOM : 0);
-      roads.add({ kind, minZoom, name: tags.name ?? '', refs });
+      roads.add({ kind, minZoom, name: labelText(tags), refs });
       wanted.add(refs);
     },
 
     node({ lat, lng, tags }) {
-      if (!tags.place || !tags.name) return;
-      const weight = Math.max(0, Number.parseInt(tags.population, 10) || 0);
+      const name = tags.place && labelText(tags);
+      if (!name) return;
+      const weight = /^\d{1,8}$/.test(tags.population) ? Number(tags.population) : 0;
       const kind = labelKind(tags.place, weight);
-      if (kind >= 0) settlements.push({ kind, name: tags.name, weight, point: project(lat, lng) });
+      if (kind >= 0) settlements.push({ kind, name, weight, point: project(lat, lng) });
     },
 
     finish({ locations, municipalities, dir, onProgress }) {
@@ -51,6 +54,9 @@ export function createTileCollector() {
     },
   };
 }
+
+const labelText = ({ name = '' }) =>
+  name.length <= MAX_LABEL_LENGTH ? printable(name).trim() : '';
 
 function labelKind(place, population) {
   // A district's population must not make it look like a city.

@@ -46,6 +46,7 @@ before(async () => {
   extract.nodeAt([TOWN.lat, TOWN.lng], { place: 'town', name: 'HHHHHHHH' });
   extract.nodeAt([RIVAL_TOWNS.lat, RIVAL_TOWNS.lng], { place: 'town', name: 'HHHH' });
   extract.nodeAt([RIVAL_TOWNS.lat, RIVAL_TOWNS.lng + 0.015], { place: 'village', name: 'HHHHHH' });
+  extract.nodeAt([40.8, -0.3], { place: 'town', name: 'Odd\0\nname', population: '9'.repeat(30) });
   const { dir } = await buildMap({ files: [await extract.write()], mapDir: createTempDir() });
   tiles = openTiles(dir);
 });
@@ -101,6 +102,10 @@ test('of two names that would collide the lesser waits for a closer zoom; street
   assert.ok((await countOf(minorText, tileAt({ ...RIVAL_TOWNS, lng: 0.315 }, 13))) > 0);
   assert.equal(await countOf(minorText, tileAt({ lat: 40.5, lng: 0.2 }, 14)), 0);
   assert.ok((await countOf(minorText, tileAt({ lat: 40.5, lng: 0.2 }, 15))) > 0);
+});
+
+test('control characters in a name, or an absurd population, do no harm', async () => {
+  assert.ok((await countOf(LABELS[0].colour, tileAt({ lat: 40.8, lng: -0.3 }, 10))) > 0);
 });
 
 test('a tile that does not exist is refused', async () => {
