@@ -5,7 +5,7 @@ import { groupBy } from '../group-by.js';
  * Turns restrictions into the sequences of arcs that a taxi must not drive.
  * A restriction whose members are missing or do not meet bans nothing.
  */
-export function findBannedPaths(graph, segments, { restrictions, wayIndexById, ways }) {
+export function findBannedPaths(graph, segments, { restrictions, wayIndexById, ways }, locations) {
   const { start, members } = groupBy(segments.way, ways.profile.length);
   const arcsOfWays = (ids) =>
     ids
@@ -22,7 +22,9 @@ export function findBannedPaths(graph, segments, { restrictions, wayIndexById, w
       viaNode === undefined
         ? fromArcs.map((arc) => approachAlong(graph, arc, viaArcs)).filter(Boolean)
         : fromArcs
-            .filter((arc) => graph.headOf(arc) === segments.junctionOfNode(viaNode))
+            .filter(
+              (arc) => graph.headOf(arc) === segments.junctions.find(locations.indexOf(viaNode)),
+            )
             .map((arc) => [arc]);
 
     return approaches.flatMap((approach) => {

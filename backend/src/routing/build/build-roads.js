@@ -1,10 +1,11 @@
+import { ArcLines } from '../arc-lines.js';
 import { NONE } from '../arcs.js';
 import { groupBy } from '../group-by.js';
 import { contract } from '../hierarchy/contract.js';
 import { writeRoadFile } from '../road-files.js';
 import { costArcs } from './arc-costs.js';
-import { encodeArcLines } from './arc-lines.js';
 import { findBannedPaths } from './banned-paths.js';
+import { encodeLines } from './encode-lines.js';
 import { RoadGraph } from './road-graph.js';
 import { buildSearchGraph } from './search-graph.js';
 import { indexSegments } from './segment-index.js';
@@ -15,7 +16,10 @@ import { surveySurroundings } from './surroundings.js';
 /** Writes the road files into `dir`, and returns counts of what they hold. */
 export function buildRoads(collected, context) {
   const { searchGraph, arcWeight, counts } = writeRoads(collected, context);
-  const { rank, hierarchy } = contract(searchGraph, arcWeight.length);
+  globalThis.gc?.();
+  const { rank, hierarchy } = contract(searchGraph, arcWeight.length, (progress) =>
+    context.onProgress?.({ step: 'Finding through routes', ...progress }),
+  );
   writeRoadFile(context.dir, 'hierarchy', hierarchy);
   writeRoadFile(context.dir, 'ends', describeTripEnds(searchGraph, arcWeight, rank));
   return { ...counts, shortcuts: hierarchy.halves.length / 2 };
@@ -27,20 +31,24 @@ function writeRoads(collected, { locations, municipalities, dir }) {
   const segments = cutIntoSegments(collected, locations);
   const graph = new RoadGraph(segments, collected);
   const costs = costArcs(graph, surveySurroundings(graph, towns));
-  const bannedPaths = findBannedPaths(graph, segments, collected);
+  const bannedPaths = findBannedPaths(graph, segments, collected, locations);
   const searchGraph = buildSearchGraph(graph, costs, bannedPaths);
 
-  const { shapes, profile, metres } = graph;
-  const snapData = { ...shapes, profile, profiles, index: indexSegments(graph) };
-  writeRoadFile(dir, 'segments', {
-    ...snapData,
-    isStoppable: findStoppableSegments(graph, searchGraph, snapData, municipalities),
-    metres,
+  const encoded = encodeLines(graph);
+  writeRoadFile(dir, 'lines', encoded);
+
+  const roads = {
+    index: indexSegments(graph),
+    metres: graph.metres,
     arcSeconds: costs.seconds,
+    profile: graph.profile,
+    profiles,
     label: segments.way.map((way) => ways.label.get(way)),
     labels,
-  });
-  writeRoadFile(dir, 'lines', encodeArcLines(graph));
+  };
+  const lines = new ArcLines(encoded);
+  const isStoppable = findStoppableSegments(graph, searchGraph, { roads, lines, municipalities });
+  writeRoadFile(dir, 'segments', { ...roads, isStoppable });
 
   const counts = {
     junctions: graph.junctionCount,

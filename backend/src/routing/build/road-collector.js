@@ -5,6 +5,15 @@ import { turnRestriction } from '../rules/turn-restrictions.js';
 import { buildRoads } from './build-roads.js';
 import { townOf } from './surroundings.js';
 
+const isSignal = ({ highway, crossing }) =>
+  highway === 'traffic_signals' || crossing === 'traffic_signals';
+
+function locate(nodeIds, locations) {
+  const nodes = new Int32Array(nodeIds.length);
+  for (let i = 0; i < nodeIds.length; i++) nodes[i] = locations.indexOf(nodeIds[i]);
+  return nodes;
+}
+
 /** Keeps one copy of each distinct value, and refers to it by index. */
 function createCatalogue() {
   const indexes = new Map();
@@ -24,12 +33,13 @@ export function createRoadCollector() {
     profile: new GrowableArray(Int32Array),
     label: new GrowableArray(Int32Array),
     nodeCount: new GrowableArray(Int32Array),
-    nodeIds: new GrowableArray(Float64Array),
   };
+  let wayNodeIds = new GrowableArray(Float64Array);
   const restrictions = [];
   const restrictedWayIds = new Set();
   const wayIndexById = new Map();
   const barriers = [];
+  const signals = [];
   const towns = [];
 
   return {
@@ -48,19 +58,23 @@ export function createRoadCollector() {
       ways.profile.push(profiles.indexOf(profile, Object.values(profile).join()));
       ways.label.push(labels.indexOf(mainRoadLabel(tags)));
       ways.nodeCount.push(refs.length);
-      ways.nodeIds.pushAll(refs);
+      wayNodeIds.pushAll(refs);
       wanted.add(refs);
     },
 
     node(node) {
       const access = barrierAccess(node.tags);
-      if (access !== ACCESS.public) barriers.push({ id: node.id, access });
+      if (access !== ACCESS.public) barriers.push({ id: node.id, mark: access });
+      if (isSignal(node.tags)) signals.push({ id: node.id, mark: 1 });
       const town = townOf(node);
       if (town) towns.push(town);
     },
 
     finish(context) {
-      const collected = { ways, wayIndexById, restrictions, barriers, towns };
+      const wayNodes = locate(wayNodeIds.toArray(), context.locations);
+      // The ids are the largest thing held here, and twice the size of what replaces them.
+      wayNodeIds = null;
+      const collected = { ways, wayNodes, wayIndexById, restrictions, barriers, signals, towns };
       return buildRoads(
         { ...collected, profiles: profiles.values, labels: labels.values },
         context,

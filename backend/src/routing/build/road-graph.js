@@ -1,4 +1,4 @@
-import { NONE, isBackward, reverseOf, segmentOf } from '../arcs.js';
+import { isBackward, reverseOf, segmentOf } from '../arcs.js';
 import { groupBy } from '../group-by.js';
 import { ACCESS } from '../rules/access.js';
 
@@ -13,10 +13,11 @@ export class RoadGraph {
     this.#profiles = profiles;
     this.shapes = segments.shapes;
     this.metres = segments.metres;
+    this.hasSignal = segments.hasSignal;
     this.profile = segments.way.map((way) => ways.profile.get(way));
     this.segmentCount = segments.count;
     this.arcCount = segments.tail.length;
-    this.junctionCount = segments.junctionAccess.length;
+    this.junctionCount = segments.junctions.count;
     this.#arcsByTail = groupBy(segments.tail, this.junctionCount);
   }
 
@@ -43,11 +44,11 @@ export class RoadGraph {
   }
 
   isOpen(arc) {
-    return arc !== NONE && this.accessOf(arc) !== ACCESS.closed;
+    return this.accessOf(arc) !== ACCESS.closed;
   }
 
   /** The access that passing a junction takes: that of its gate, if it has one. */
   gateAt(junction) {
-    return this.#segments.junctionAccess[junction];
+    return this.#segments.junctions.gate[junction];
   }
 }

@@ -1,6 +1,6 @@
 import { GrowableArray } from '../../map/growable-array.js';
-import { NONE, reverseOf } from '../arcs.js';
-import { U_TURN_WEIGHT } from '../rules/route-choice.js';
+import { NONE } from '../arcs.js';
+import { turnWeight } from '../rules/route-choice.js';
 import { TurnStates } from './turn-states.js';
 import { findWatchedStates } from './watched-states.js';
 
@@ -21,12 +21,12 @@ export function buildSearchGraph(graph, costs, bannedPaths) {
   }
 
   const [tail, head, arcs, weight] = Array.from({ length: 4 }, () => new GrowableArray(Int32Array));
-  const addEdge = (vertex, arc, nextState, turnWeight) => {
+  const addEdge = (vertex, arc, nextState, weightOfTurn) => {
     if (nextState === NONE || !graph.isOpen(arc)) return;
     tail.push(vertex);
     head.push(vertexOf[nextState]);
     arcs.push(arc);
-    weight.push(turnWeight + costs.entryWeight[arc] + costs.weight[arc]);
+    weight.push(weightOfTurn + costs.entryWeight[arc] + costs.weight[arc]);
   };
 
   for (let arc = 0; arc < graph.arcCount; arc++) addEdge(graph.tailOf(arc), arc, arc, 0);
@@ -34,8 +34,7 @@ export function buildSearchGraph(graph, costs, bannedPaths) {
     if (vertexOf[state] < graph.junctionCount) continue;
     const arrival = turns.lastArcOf(state);
     for (const arc of graph.arcsFrom(graph.headOf(arrival))) {
-      const turnWeight = arc === reverseOf(arrival) ? U_TURN_WEIGHT : 0;
-      addEdge(vertexOf[state], arc, turns.after(state, arc), turnWeight);
+      addEdge(vertexOf[state], arc, turns.after(state, arc), turnWeight(arrival, arc));
     }
   }
 

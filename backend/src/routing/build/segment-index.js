@@ -1,10 +1,12 @@
 import Flatbush from 'flatbush';
-import { firstPointOf, lastPointOf } from '../shapes.js';
+import { firstPointOf, lastPointOf } from './shapes.js';
+
+const NODE_SIZE = 16;
 
 /** The bytes of an R-tree of the segments' boxes, in 1e-5 degrees. */
 export function indexSegments({ shapes, segmentCount }) {
   if (segmentCount === 0) return new Uint8Array(0);
-  const index = new Flatbush(segmentCount, 8, Int32Array);
+  const index = new Flatbush(segmentCount, NODE_SIZE, Int32Array);
   for (let segment = 0; segment < segmentCount; segment++) {
     let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
     for (

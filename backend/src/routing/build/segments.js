@@ -1,93 +1,106 @@
 import { haversineMetres } from '@taxi-request/common';
-import { GrowableArray } from '../../map/growable-array.js';
-import { NONE } from '../arcs.js';
+import { E7 } from '../../map/osm/pbf-format.js';
+import { NONE, backwardArc, forwardArc } from '../arcs.js';
 import { ACCESS } from '../rules/access.js';
+import { E5 } from '../units.js';
 
-const E7 = 1e7;
-const E7_PER_E5 = 100;
+const toE5 = (degreesE7) => Math.round(degreesE7 / (E7 / E5));
 
 /**
  * Cuts ways into segments at every junction and barrier. Segment s is part of way `way[s]`, and has
  * the points from `pointStart[s]` to before `pointStart[s + 1]`; arc a leaves junction `tail[a]`.
  * Points are kept at the polyline's precision, 1e-5 degrees.
  */
-export function cutIntoSegments({ ways, barriers }, locations) {
-  const runs = locateWays(ways, locations);
-  const barrierAt = new Uint8Array(locations.count);
-  for (const { id, access } of barriers) {
-    const node = locations.indexOf(id);
-    if (node !== NONE) barrierAt[node] = access;
-  }
+export function cutIntoSegments({ ways, wayNodes, barriers, signals }, locations) {
+  const runs = () => unbrokenRuns(ways, wayNodes);
+  const barrierAt = markNodes(barriers, locations);
+  const signalAt = markNodes(signals, locations);
   const isCut = findCuts(runs, barrierAt);
+  const { count, pointCount } = countSegments(runs, isCut);
+  const junctions = new Junctions(barrierAt, 2 * count);
 
-  const junctionAt = new Int32Array(locations.count).fill(NONE);
-  const junctionAccess = new GrowableArray(Uint8Array);
-  const addJunction = (access) => {
-    junctionAccess.push(access);
-    return junctionAccess.length - 1;
-  };
-  const junctionOf = (node) => {
-    // Each road ends at a closed barrier in a junction of its own, so nothing leads through.
-    if (barrierAt[node] === ACCESS.closed) return addJunction(ACCESS.public);
-    if (junctionAt[node] === NONE) junctionAt[node] = addJunction(barrierAt[node]);
-    return junctionAt[node];
-  };
+  const way = new Int32Array(count);
+  const metres = new Float32Array(count);
+  const tail = new Int32Array(2 * count);
+  const hasSignal = new Uint8Array(2 * count);
+  const pointStart = new Int32Array(count + 1);
+  const latE5 = new Int32Array(pointCount);
+  const lngE5 = new Int32Array(pointCount);
 
-  const [way, tail, pointStart, latE5, lngE5] = Array.from(
-    { length: 5 },
-    () => new GrowableArray(Int32Array),
-  );
-  const metres = new GrowableArray(Float32Array);
-  const { latE7, lngE7 } = locations;
-  const addSegment = (wayIndex, nodes) => {
-    way.push(wayIndex);
-    tail.push(junctionOf(nodes[0]));
-    tail.push(junctionOf(nodes[nodes.length - 1]));
-    metres.push(lengthOf(nodes, locations));
-    for (const node of nodes) {
-      latE5.push(Math.round(latE7[node] / E7_PER_E5));
-      lngE5.push(Math.round(lngE7[node] / E7_PER_E5));
+  let segment = 0;
+  const addSegment = (wayIndex, nodes, first, last) => {
+    way[segment] = wayIndex;
+    tail[forwardArc(segment)] = junctions.at(nodes[first]);
+    tail[backwardArc(segment)] = junctions.at(nodes[last]);
+    let point = pointStart[segment];
+    for (let i = first; i <= last; i++, point++) {
+      latE5[point] = toE5(locations.latE7[nodes[i]]);
+      lngE5[point] = toE5(locations.lngE7[nodes[i]]);
+      if (i === first) continue;
+      metres[segment] += metresBetweenNodes(nodes[i - 1], nodes[i], locations);
+      hasSignal[forwardArc(segment)] |= signalAt[nodes[i]];
+      hasSignal[backwardArc(segment)] |= signalAt[nodes[i - 1]];
     }
-    pointStart.push(latE5.length);
+    pointStart[++segment] = point;
   };
-
-  pointStart.push(0);
   for (const { wayIndex, nodes } of runs()) {
     for (let first = 0, last = 1; last < nodes.length; last++) {
       if (!isCut[nodes[last]]) continue;
-      addSegment(wayIndex, nodes.subarray(first, last + 1));
+      addSegment(wayIndex, nodes, first, last);
       first = last;
     }
   }
-
-  return {
-    count: way.length,
-    way: way.toArray(),
-    tail: tail.toArray(),
-    metres: metres.toArray(),
-    shapes: { pointStart: pointStart.toArray(), latE5: latE5.toArray(), lngE5: lngE5.toArray() },
-    junctionAccess: junctionAccess.toArray(),
-    junctionOfNode: (id) => junctionAt[locations.indexOf(id)] ?? NONE,
-  };
+  return { count, way, metres, tail, hasSignal, junctions, shapes: { pointStart, latE5, lngE5 } };
 }
 
-/** Gives a generator of each way's unbroken runs of nodes: an extract's edge may leave gaps in a way. */
-function locateWays(ways, locations) {
-  const nodeIds = ways.nodeIds.toArray();
-  const located = new Int32Array(nodeIds.length);
-  for (let i = 0; i < nodeIds.length; i++) located[i] = locations.indexOf(nodeIds[i]);
+/** Numbers junctions as they are first met. `gate` is the access that passing each one takes. */
+class Junctions {
+  #barrierAt;
+  #junctionAt;
+  count = 0;
 
-  return function* runs() {
-    for (let wayIndex = 0, first = 0; wayIndex < ways.nodeCount.length; wayIndex++) {
-      const end = first + ways.nodeCount.get(wayIndex);
-      for (let i = first; i <= end; i++) {
-        if (i < end && located[i] !== NONE) continue;
-        if (i - first > 1) yield { wayIndex, nodes: located.subarray(first, i) };
-        first = i + 1;
-      }
-      first = end;
+  constructor(barrierAt, capacity) {
+    this.#barrierAt = barrierAt;
+    this.#junctionAt = new Int32Array(barrierAt.length).fill(NONE);
+    this.gate = new Uint8Array(capacity);
+  }
+
+  at(node) {
+    // Each road ends at a closed barrier in a junction of its own, so nothing leads through.
+    if (this.#barrierAt[node] === ACCESS.closed) return this.count++;
+    if (this.#junctionAt[node] === NONE) {
+      this.gate[this.count] = this.#barrierAt[node];
+      this.#junctionAt[node] = this.count++;
     }
-  };
+    return this.#junctionAt[node];
+  }
+
+  find(node) {
+    return node === NONE ? NONE : this.#junctionAt[node];
+  }
+}
+
+/** Each way's runs of located nodes: an extract's edge may leave gaps in a way. */
+function* unbrokenRuns(ways, wayNodes) {
+  for (let wayIndex = 0, first = 0; wayIndex < ways.nodeCount.length; wayIndex++) {
+    const end = first + ways.nodeCount.get(wayIndex);
+    for (let i = first; i <= end; i++) {
+      if (i < end && wayNodes[i] !== NONE) continue;
+      if (i - first > 1) yield { wayIndex, nodes: wayNodes.subarray(first, i) };
+      first = i + 1;
+    }
+    first = end;
+  }
+}
+
+/** Spreads `{ id, mark }` records over all located nodes; the rest get 0. */
+function markNodes(marked, locations) {
+  const marks = new Uint8Array(locations.count);
+  for (const { id, mark } of marked) {
+    const node = locations.indexOf(id);
+    if (node !== NONE) marks[node] = mark;
+  }
+  return marks;
 }
 
 function findCuts(runs, barrierAt) {
@@ -103,12 +116,16 @@ function findCuts(runs, barrierAt) {
   return isCut;
 }
 
-function lengthOf(nodes, { latE7, lngE7 }) {
-  let metres = 0;
-  for (let i = 1; i < nodes.length; i++) {
-    const from = nodes[i - 1];
-    const to = nodes[i];
-    metres += haversineMetres(latE7[from] / E7, lngE7[from] / E7, latE7[to] / E7, lngE7[to] / E7);
+function countSegments(runs, isCut) {
+  let count = 0;
+  let steps = 0;
+  for (const { nodes } of runs()) {
+    steps += nodes.length - 1;
+    for (let i = 1; i < nodes.length; i++) if (isCut[nodes[i]]) count++;
   }
-  return metres;
+  return { count, pointCount: steps + count };
+}
+
+function metresBetweenNodes(from, to, { latE7, lngE7 }) {
+  return haversineMetres(latE7[from] / E7, lngE7[from] / E7, latE7[to] / E7, lngE7[to] / E7);
 }

@@ -1,10 +1,12 @@
 import { NONE, segmentOf } from '../arcs.js';
 import { groupBy } from '../group-by.js';
 import { Snapper } from '../query/snapper.js';
-import { firstPointOf, positionOf } from '../shapes.js';
+import { firstPointOf, positionOf } from './shapes.js';
 import { strongComponents } from './strong-components.js';
 
 const LARGEST_FRAGMENT_METRES = 50_000;
+// Water narrower than this is a dock beside a gated pier, not the sea around an island.
+const WIDEST_HARBOUR_METRES = 500;
 const SAMPLES_PER_FRAGMENT = 8;
 const SAMPLES_PER_CROSSING = 16;
 
@@ -13,7 +15,7 @@ const SAMPLES_PER_CROSSING = 16;
  * reached from each other. A small one with a larger one nearby is a fragment (a car park mapped
  * without its entrance, a lane with no way in) and is left out, unless the sea lies between them.
  */
-export function findStoppableSegments(graph, searchGraph, snapData, municipalities) {
+export function findStoppableSegments(graph, searchGraph, { roads, lines, municipalities }) {
   const networkOf = findNetworks(graph, searchGraph);
   const metresOf = new Float64Array(searchGraph.vertexCount);
   networkOf.forEach((network, segment) => {
@@ -21,12 +23,15 @@ export function findStoppableSegments(graph, searchGraph, snapData, municipaliti
   });
 
   const isStoppable = new Uint8Array(graph.segmentCount);
-  const snapper = new Snapper({ ...snapData, isStoppable });
+  const snapper = new Snapper({ ...roads, isStoppable }, lines);
   const isLand = (point) => municipalities.containing(point) !== null;
   const hasLargerNeighbour = (segment) => {
     const point = positionOf(graph.shapes, firstPointOf(graph.shapes, segment));
     const [nearest] = snapper.snap(point);
-    return nearest !== undefined && !crossesWater(point, nearest.position, isLand);
+    if (!nearest) return false;
+    return (
+      nearest.metresAway <= WIDEST_HARBOUR_METRES || !crossesWater(point, nearest.position, isLand)
+    );
   };
 
   // Largest first, so that whatever is stoppable so far is larger than the network in hand.
@@ -35,7 +40,7 @@ export function findStoppableSegments(graph, searchGraph, snapData, municipaliti
   for (const network of networks.sort((a, b) => metresOf[b] - metresOf[a])) {
     const segments = members.subarray(start[network], start[network + 1]);
     const isFragment =
-      metresOf[network] < LARGEST_FRAGMENT_METRES && sampleOf(segments).every(hasLargerNeighbour);
+      metresOf[network] < LARGEST_FRAGMENT_METRES && sampleOf(segments).some(hasLargerNeighbour);
     if (!isFragment) for (const segment of segments) isStoppable[segment] = 1;
   }
 

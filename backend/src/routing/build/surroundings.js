@@ -1,15 +1,16 @@
 import { METRES_PER_DEGREE, boxAround, metresBetween } from '@taxi-request/common';
 import Flatbush from 'flatbush';
-import { firstPointOf, lastPointOf, positionOf } from '../shapes.js';
+import { firstPointOf, lastPointOf, positionOf } from './shapes.js';
 
-const STREET_CLASSES = ['residential', 'living_street'];
-const CELL_DEGREES = 300 / METRES_PER_DEGREE;
+const STREET_CLASSES = ['residential', 'living_street', 'unclassified', 'tertiary', 'secondary'];
+const CELL_METRES = 300;
+const CELL_DEGREES = CELL_METRES / METRES_PER_DEGREE;
 const CELLS_PER_ROW = 2 ** 18;
 // Street length in a block of three by three cells (about 0.65 km²) at which it is all town.
-const BUILT_UP_STREET_METRES = 5000;
+const BUILT_UP_STREET_METRES = 6000;
 
 const SMALLEST_TOWN = 5000;
-const BIG_CITY = 1_000_000;
+const BIG_CITY = 500_000;
 const PEOPLE_PER_SQUARE_KM = 4000;
 
 /** `{ lat, lng, population }` for a node that marks a town large enough to have traffic, else null. */
@@ -44,7 +45,9 @@ function surveyStreets(graph, middleOf) {
   for (let segment = 0; segment < graph.segmentCount; segment++) {
     if (!STREET_CLASSES.includes(graph.profileOf(segment).className)) continue;
     const cell = cellOf(middleOf(segment));
-    metresInCell.set(cell, (metresInCell.get(cell) ?? 0) + graph.metres[segment]);
+    // A long country lane lies mostly in other cells, and makes none of them a town.
+    const metres = Math.min(graph.metres[segment], CELL_METRES);
+    metresInCell.set(cell, (metresInCell.get(cell) ?? 0) + metres);
   }
 
   const metresInBlock = new Map();

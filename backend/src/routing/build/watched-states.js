@@ -1,17 +1,20 @@
 import FlatQueue from 'flatqueue';
 import { NONE, reverseOf } from '../arcs.js';
-import { U_TURN_WEIGHT } from '../rules/route-choice.js';
+import { U_TURN_WEIGHT, turnWeight } from '../rules/route-choice.js';
+
+// Bounds the work where a ban has no way round at all.
+const HEAVIEST_DETOUR = 2 * U_TURN_WEIGHT;
 
 /**
  * Marks the turn states that need a vertex of their own: those that a ban applies to, and those
- * near enough to one that driving on, turning round and coming back would beat the legal way round.
- * At every other junction a U-turn gains nothing, so it need not be told from other turns.
+ * near enough to one that driving on, turning round for free and coming back would beat the real
+ * way round. At every other junction a U-turn gains nothing, so it need not be told from other turns.
  */
 export function findWatchedStates(graph, costs, turns, bannedPaths) {
   const isWatched = new Uint8Array(turns.count).fill(1, graph.arcCount);
 
-  /** Dijkstra over states from `start`, without U-turns, for as long as `visit` returns true. */
-  function explore(start, weightOf, visit) {
+  /** Dijkstra over states from `start`, for as long as `visit` returns true. */
+  function explore(start, weightOfMove, visit) {
     const queue = new FlatQueue();
     const settled = new Set();
     queue.push(start, 0);
@@ -23,22 +26,26 @@ export function findWatchedStates(graph, costs, turns, bannedPaths) {
       if (!visit(state, weight)) return;
       const arrival = turns.lastArcOf(state);
       for (const arc of graph.arcsFrom(graph.headOf(arrival))) {
-        if (arc === reverseOf(arrival) || !graph.isOpen(arc)) continue;
-        const next = turns.after(state, arc);
-        if (next !== NONE) queue.push(next, weight + weightOf(arc));
+        const next = graph.isOpen(arc) ? turns.after(state, arc) : NONE;
+        if (next !== NONE) queue.push(next, weight + weightOfMove(arrival, arc));
       }
     }
   }
 
-  const oneWay = (arc) => costs.weight[arc] + costs.entryWeight[arc];
-  const thereAndBack = (arc) =>
-    graph.isOpen(reverseOf(arc)) ? oneWay(arc) + oneWay(reverseOf(arc)) : Infinity;
+  const weightOf = (arc) => costs.weight[arc] + costs.entryWeight[arc];
+  const onward = (arrival, arc) => turnWeight(arrival, arc) + weightOf(arc);
+  const thereAndBack = (arrival, arc) =>
+    graph.isOpen(reverseOf(arc)) ? onward(arrival, arc) + weightOf(reverseOf(arc)) : Infinity;
 
-  function legalDetour(from, to) {
-    let detour = U_TURN_WEIGHT;
-    explore(from, oneWay, (state, weight) => {
-      if (turns.lastArcOf(state) === to) detour = Math.min(detour, weight - oneWay(to));
-      return weight - oneWay(to) < detour;
+  /** The weight of getting from the end of arc `from` to the start of arc `to`. */
+  function weightOfDetour(from, to) {
+    let detour = HEAVIEST_DETOUR;
+    explore(from, onward, (state, weight) => {
+      const arrival = turns.lastArcOf(state);
+      if (graph.headOf(arrival) === graph.tailOf(to) && turns.after(state, to) !== NONE) {
+        detour = Math.min(detour, weight + turnWeight(arrival, to));
+      }
+      return weight < detour;
     });
     return detour;
   }
@@ -47,7 +54,7 @@ export function findWatchedStates(graph, costs, turns, bannedPaths) {
     const [from, to] = [path[0], path.at(-1)];
     isWatched[from] = 1;
     if (to === reverseOf(from) || !graph.isOpen(to)) continue;
-    const detour = legalDetour(from, to);
+    const detour = weightOfDetour(from, to);
     for (const start of path.slice(0, -1)) {
       explore(start, thereAndBack, (state, weight) => {
         if (weight <= detour) isWatched[state] = 1;

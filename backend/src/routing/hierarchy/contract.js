@@ -3,6 +3,8 @@ import { GrowableArray } from '../../map/growable-array.js';
 import { EDGE_SIZE, EdgeLists, PATH, WEIGHT } from './edge-lists.js';
 import { ShortcutFinder } from './shortcut-finder.js';
 
+const PROGRESS_INTERVAL = 1024;
+
 /**
  * Builds a contraction hierarchy: vertices are removed one by one, least important first, and
  * shortcuts keep the lightest paths between those that remain. `rank` maps each vertex to its number
@@ -10,7 +12,7 @@ import { ShortcutFinder } from './shortcut-finder.js';
  *
  * A path below `arcCount` is that arc; path `arcCount + i` is `halves[2i]`, then `halves[2i + 1]`.
  */
-export function contract(graph, arcCount) {
+export function contract(graph, arcCount, onProgress = () => {}) {
   const contraction = new Contraction(graph, arcCount);
   const { vertexCount } = graph;
   const queue = new FlatQueue(vertexCount, Float64Array, Int32Array);
@@ -28,6 +30,7 @@ export function contract(graph, arcCount) {
     } else {
       contraction.remove(vertex, shortcuts);
       rank[vertex] = removed++;
+      if (removed % PROGRESS_INTERVAL === 0) onProgress({ done: removed, total: vertexCount });
     }
   }
   return { rank, hierarchy: contraction.toHierarchy(rank) };

@@ -47,7 +47,8 @@ export class PathFinder {
     for (const start of starts) {
       for (const end of ends) {
         if (start.arc !== end.arc || start.share > end.share) continue;
-        const weight = this.#weightOf(start.arc, end.share - start.share);
+        const weight =
+          start.stop.weight + this.#weightOf(start.arc, end.share - start.share) + end.stop.weight;
         if (!best || weight < best.weight) best = { arcs: [start.arc], start, end, weight };
       }
     }
@@ -57,7 +58,7 @@ export class PathFinder {
   #sources(starts) {
     return starts.map((start) => ({
       vertex: this.#ends.arrivalVertex[start.arc],
-      weight: this.#weightOf(start.arc, 1 - start.share),
+      weight: start.stop.weight + this.#weightOf(start.arc, 1 - start.share),
       start,
     }));
   }
@@ -67,7 +68,7 @@ export class PathFinder {
     const { entryStart, entryVertex, entryWeight } = this.#ends;
     const targets = [];
     for (const end of ends) {
-      const weight = this.#weightOf(end.arc, end.share);
+      const weight = this.#weightOf(end.arc, end.share) + end.stop.weight;
       for (let entry = entryStart[end.arc]; entry < entryStart[end.arc + 1]; entry++) {
         targets.push({ vertex: entryVertex[entry], weight: weight + entryWeight[entry], end });
       }

@@ -1,18 +1,19 @@
 import { Refusal } from '../../refusal.js';
+import { ArcLines } from '../arc-lines.js';
 import { readRoadFile } from '../road-files.js';
-import { ESTIMATED_LEG_KMH, GETTING_UNDER_WAY_SECONDS, secondsAt } from '../rules/journey-time.js';
+import { ESTIMATED_LEG_KMH, gettingUnderWaySeconds, secondsAt } from '../rules/journey-time.js';
 import { MAX_SNAP_METRES, WALKING_METRES } from '../rules/kerbside.js';
-import { LineWriter } from './line-writer.js';
 import { measurePath } from './measure-path.js';
 import { PathFinder } from './path-finder.js';
+import { polylineOf } from './polyline.js';
 import { Snapper } from './snapper.js';
 
 /** Opens the road files in `dir`. Both methods are synchronous, and take `{ lat, lng }` points. */
 export function openRouter(dir) {
   const roads = readRoadFile(dir, 'segments');
-  const snapper = new Snapper(roads);
+  const lines = new ArcLines(readRoadFile(dir, 'lines'));
+  const snapper = new Snapper(roads, lines);
   const pathFinder = new PathFinder(readRoadFile(dir, 'ends'), readRoadFile(dir, 'hierarchy'));
-  const lineWriter = new LineWriter(roads, readRoadFile(dir, 'lines'));
 
   function measureTrip(path, from, to) {
     const estimatedLegs = findEstimatedLegs(path, from, to);
@@ -21,7 +22,7 @@ export function openRouter(dir) {
     return {
       distanceMetres: metres + legMetres,
       durationSeconds:
-        GETTING_UNDER_WAY_SECONDS + seconds + secondsAt(ESTIMATED_LEG_KMH, legMetres),
+        gettingUnderWaySeconds(metres) + seconds + secondsAt(ESTIMATED_LEG_KMH, legMetres),
       usesToll,
       via,
       estimatedLegs,
@@ -44,7 +45,7 @@ export function openRouter(dir) {
       const hasLeg = (end) => trip.estimatedLegs.some((leg) => leg.end === end);
       const before = hasLeg('pickup') ? [from] : [];
       const after = hasLeg('destination') ? [to] : [];
-      trip.polyline = lineWriter.write(path, before, after);
+      trip.polyline = polylineOf(path, lines, before, after);
       return trip;
     },
 

@@ -87,6 +87,7 @@ export function barrierAccess(tags) {
   if (GATES.has(tags.barrier)) {
     return tagged ?? (tags.locked === 'yes' ? ACCESS.private : ACCESS.destination);
   }
-  if (admitsVehicles(tags)) return tagged;
+  // Whatever its tags say of `psv`, a trap lets only the wide track of a bus through.
+  if (admitsVehicles(tags) && tags.barrier !== 'bus_trap') return tagged;
   return tags.bollard === 'rising' ? Math.max(tagged ?? 0, ACCESS.private) : ACCESS.closed;
 }

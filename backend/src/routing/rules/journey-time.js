@@ -1,48 +1,69 @@
-import { ROAD_CLASSES } from './road-classes.js';
+import { ROAD_CLASSES, kmhIn } from './road-classes.js';
 
 // How long a drive takes in ordinary daytime traffic. docs/routing.md gives the reasons.
 
-export const GETTING_UNDER_WAY_SECONDS = 45;
 export const TURNING_ROUND_SECONDS = 20;
 export const ESTIMATED_LEG_KMH = 20;
 
-const SHARE_OF_LIMIT = 0.9;
-const LINK_KMH = 50;
+const PULLING_AWAY_SECONDS = 40;
+const UNDER_WAY_AFTER_KM = 6;
+const UNDER_WAY_SECONDS_PER_KM = 12;
+
+const SHARE_OF_LIMIT = 0.95;
+const LINK_KMH = 45;
 const YARD_KMH = 12;
 const UNPAVED_KMH = 25;
-const SIDEWAYS_ACCELERATION = 1.3;
-const SLOWEST_BEND_KMH = 15;
-const CITY_SLOWDOWN = 0.3;
+const SIDEWAYS_ACCELERATION = 2;
+const SLOWEST_BEND_KMH = 20;
 
-const GIVE_WAY_SECONDS = 6;
-const EQUAL_ROADS_SECONDS = 3;
+const SIGNAL_SECONDS = 10;
+const MEETING_SECONDS = { greater: 6, equal: 3 };
+const TOWN_WAIT_SECONDS_PER_KM = 10;
+const CITY_WAIT_SECONDS_PER_KM = 35;
+const CITY_MOTORWAY_SLOWDOWN = 0.25;
 
 export const secondsAt = (kmh, metres) => (metres * 3.6) / kmh;
 
-/** The speed of moving traffic on a stretch (see `describeStretch`), before any waiting. */
-export function cruisingKmh({ profile, limitKmh, metres, radiansTurned, builtUp }) {
-  const { countryKmh, townKmh } = ROAD_CLASSES[profile.className];
-  const bendKmh = 3.6 * Math.sqrt((SIDEWAYS_ACCELERATION * metres) / radiansTurned);
+/** Pulling away, and then the slow first kilometres before a taxi is moving with the traffic. */
+export const gettingUnderWaySeconds = (tripMetres) =>
+  PULLING_AWAY_SECONDS + UNDER_WAY_SECONDS_PER_KM * Math.min(tripMetres / 1000, UNDER_WAY_AFTER_KM);
+
+/** The speed that a yard or a loose surface holds any car to. */
+export function roadwayKmh({ isYard, isUnpaved }) {
+  return Math.min(isYard ? YARD_KMH : Infinity, isUnpaved ? UNPAVED_KMH : Infinity);
+}
+
+function bendKmh({ metres, bendRadians }) {
+  if (bendRadians === 0) return Infinity;
+  const radius = metres / bendRadians;
+  return Math.max(SLOWEST_BEND_KMH, 3.6 * Math.sqrt(SIDEWAYS_ACCELERATION * radius));
+}
+
+function cruisingKmh(stretch) {
+  const { profile, limitKmh, builtUp } = stretch;
   return Math.min(
-    countryKmh + (townKmh - countryKmh) * builtUp,
-    radiansTurned > 0 ? Math.max(bendKmh, SLOWEST_BEND_KMH) : Infinity,
-    limitKmh === null ? Infinity : limitKmh * SHARE_OF_LIMIT,
+    kmhIn(builtUp, ROAD_CLASSES[profile.className].trafficKmh),
+    (limitKmh ?? Infinity) * SHARE_OF_LIMIT,
     profile.isLink ? LINK_KMH : Infinity,
-    profile.isYard ? YARD_KMH : Infinity,
-    profile.isUnpaved ? UNPAVED_KMH : Infinity,
+    roadwayKmh(profile),
+    bendKmh(stretch),
   );
 }
 
-/** The wait at the junction that ends a stretch. */
-export function junctionSeconds({ profile, crossingRank }) {
-  if (profile.isMotorRoad || profile.isRoundabout) return 0;
-  const { rank } = ROAD_CLASSES[profile.className];
-  if (crossingRank > rank) return GIVE_WAY_SECONDS;
-  return crossingRank === rank ? EQUAL_ROADS_SECONDS : 0;
+/** The longest of three estimates of the same waits, so that a map with more detail is no slower. */
+function waitingSeconds({ metres, builtUp, cityTraffic, hasSignal, meeting }) {
+  const perKm = TOWN_WAIT_SECONDS_PER_KM * builtUp + CITY_WAIT_SECONDS_PER_KM * cityTraffic;
+  return Math.max(
+    hasSignal ? SIGNAL_SECONDS : 0,
+    MEETING_SECONDS[meeting] ?? 0,
+    (perKm * metres) / 1000,
+  );
 }
 
-/** Seconds to drive a stretch and clear the junction at its end. */
+/** Seconds to drive a stretch (see build/stretches.js) and clear the junction at its end. */
 export function journeySeconds(stretch) {
-  const seconds = secondsAt(cruisingKmh(stretch), stretch.metres) + junctionSeconds(stretch);
-  return seconds * (1 + CITY_SLOWDOWN * stretch.cityTraffic);
+  const driving = secondsAt(cruisingKmh(stretch), stretch.metres);
+  return stretch.profile.isFastRoad
+    ? driving * (1 + CITY_MOTORWAY_SLOWDOWN * stretch.cityTraffic)
+    : driving + waitingSeconds(stretch);
 }

@@ -1,31 +1,28 @@
 import { ACCESS } from './access.js';
 
-const roadClass = (rank, countryKmh, townKmh, access = ACCESS.public) => ({
-  rank,
-  countryKmh,
-  townKmh,
-  access,
-});
-
 /**
- * The `highway` values that a taxi drives on. `rank` says who gives way to whom. The speeds are
- * what moving traffic does on a straight stretch, in open country and in a built-up area.
+ * The `highway` values that a taxi drives on. `rank` says who gives way to whom. Each pair of speeds
+ * is for open country, then a built-up area: `trafficKmh` sets journey times, and `emptyKmh` decides
+ * between routes. A closed class opens only where its tags let taxis in.
  */
 export const ROAD_CLASSES = {
-  motorway: roadClass(7, 108, 80),
-  trunk: roadClass(6, 85, 55),
-  primary: roadClass(5, 75, 42),
-  secondary: roadClass(4, 65, 38),
-  tertiary: roadClass(3, 52, 33),
-  unclassified: roadClass(2, 40, 27),
-  road: roadClass(2, 35, 25),
-  residential: roadClass(1, 30, 25),
-  living_street: roadClass(0, 15, 15),
-  service: roadClass(0, 20, 17, ACCESS.service),
-  track: roadClass(0, 15, 12, ACCESS.track),
-  // These are closed unless their tags let taxis in.
-  busway: roadClass(2, 40, 30, ACCESS.closed),
-  pedestrian: roadClass(0, 10, 10, ACCESS.closed),
+  motorway: { rank: 7, trafficKmh: [112, 100], emptyKmh: [105, 95] },
+  trunk: { rank: 6, trafficKmh: [88, 65], emptyKmh: [90, 80] },
+  primary: { rank: 5, trafficKmh: [78, 45], emptyKmh: [75, 60] },
+  secondary: { rank: 4, trafficKmh: [68, 40], emptyKmh: [60, 45] },
+  tertiary: { rank: 3, trafficKmh: [55, 35], emptyKmh: [50, 37] },
+  unclassified: { rank: 2, trafficKmh: [42, 30], emptyKmh: [40, 32] },
+  road: { rank: 2, trafficKmh: [35, 25], emptyKmh: [35, 25] },
+  residential: { rank: 1, trafficKmh: [30, 26], emptyKmh: [35, 29] },
+  living_street: { rank: 0, trafficKmh: [15, 15], emptyKmh: [12, 12] },
+  service: { rank: 0, trafficKmh: [20, 17], emptyKmh: [15, 12], access: ACCESS.service },
+  track: { rank: 0, trafficKmh: [20, 15], emptyKmh: [8, 8], access: ACCESS.track },
+  busway: { rank: 2, trafficKmh: [40, 30], emptyKmh: [40, 32], access: ACCESS.closed },
+  pedestrian: { rank: 0, trafficKmh: [10, 10], emptyKmh: [8, 8], access: ACCESS.closed },
 };
 
 export const MAIN_ROAD_RANK = ROAD_CLASSES.tertiary.rank;
+
+/** A speed between the two of a pair, for surroundings that are `builtUp` from 0 to 1. */
+export const kmhIn = (builtUp, [countryKmh, townKmh]) =>
+  countryKmh + (townKmh - countryKmh) * builtUp;

@@ -11,14 +11,26 @@ const IMPASSABLE = ['very_horrible', 'impassable'];
 const CLOSED_SERVICES = ['emergency_access', 'slipway', 'bus'];
 const YARD_SERVICES = ['parking_aisle', 'driveway', 'drive-through'];
 
+// Signs and passengers say AP-7, not E-15.
+const EUROPEAN_NUMBER = /\bE[- ]?\d+/g;
+
 const classNameOf = (tags) => tags.highway?.replace('_link', '');
 const isSet = (value) => value !== undefined && value !== 'no';
+
+/** A motorway, or a road like one: no crossings, and nowhere to stop. */
+const isFastRoad = (tags, className, isOneWay) =>
+  className === 'motorway' ||
+  tags.motorroad === 'yes' ||
+  (className === 'trunk' && isOneWay && tags.junction === undefined);
 
 function accessGoing(direction, tags, roadClass) {
   if (!allowsDirection(tags, direction)) return ACCESS.closed;
   const isReserved = roadClass.access === ACCESS.closed || CLOSED_SERVICES.includes(tags.service);
   if (isReserved) return admitsVehicles(tags) ? taggedAccess(tags, direction) : ACCESS.closed;
-  return Math.max(roadClass.access, taggedAccess(tags, direction) ?? ACCESS.public);
+  return Math.max(
+    roadClass.access ?? ACCESS.public,
+    taggedAccess(tags, direction) ?? ACCESS.public,
+  );
 }
 
 /**
@@ -43,7 +55,7 @@ export function roadProfile(tags) {
     access,
     limitKmh: directions.map((direction) => speedLimit(tags, direction, isOneWay)),
     isLink: className !== tags.highway,
-    isMotorRoad: className === 'motorway' || tags.motorroad === 'yes',
+    isFastRoad: isFastRoad(tags, className, isOneWay),
     isRoundabout: tags.junction === 'roundabout' || tags.junction === 'circular',
     isYard: YARD_SERVICES.includes(tags.service),
     isUnpaved: UNPAVED.has(tags.surface),
@@ -56,5 +68,6 @@ export function roadProfile(tags) {
 /** What a passenger would call a main road: its number, else its name. Other roads give ''. */
 export function mainRoadLabel(tags) {
   if (ROAD_CLASSES[classNameOf(tags)].rank < MAIN_ROAD_RANK) return '';
-  return (tags.ref?.split(';')[0] ?? tags.name ?? '').trim();
+  const numbers = (tags.ref ?? '').replace(EUROPEAN_NUMBER, '').split(';');
+  return (numbers.find((number) => number.trim()) ?? tags.name ?? '').trim();
 }

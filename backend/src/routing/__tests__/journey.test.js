@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { assertBetween, assertNear } from './assertions.js';
+import { at, drawMap } from './drawn-map.js';
+
+/** The trip along one road through `points`, with other nodes and ways around it. */
+async function driveAlong(points, tags, around = {}) {
+  const names = points.map((_, index) => `p${index}`);
+  const { route } = await drawMap({
+    nodes: { ...Object.fromEntries(names.map((name, i) => [name, points[i]])), ...around.nodes },
+    ways: { [names.join(' ')]: tags, ...around.ways },
+  });
+  return route(points[0], points.at(-1));
+}
+
+const kmhOf = ({ distanceMetres, durationSeconds }) => (distanceMetres * 3.6) / durationSeconds;
+const everyHundredMetres = (count, pointAt) =>
+  Array.from({ length: count + 1 }, (_, i) => pointAt(i * 100, i));
+const straight = (km) => everyHundredMetres(km * 10, (east) => [east, 0]);
+const city = (population) => ({ nodes: { centre: [1000, 50, { place: 'city', population }] } });
+
+describe('speed limits', () => {
+  const cases = [
+    [{ highway: 'motorway' }, 120],
+    [{ highway: 'motorway', maxspeed: '80' }, 80],
+    [{ highway: 'motorway', maxspeed: '50 mph' }, 80],
+    [{ highway: 'motorway', maxspeed: 'signals' }, 120],
+    [{ highway: 'trunk' }, 90],
+    [{ highway: 'motorway', 'source:maxspeed': 'ES:rural' }, 90],
+    [{ highway: 'primary', maxspeed: 'ES:urban', lanes: '4' }, 50],
+    [{ highway: 'primary', 'maxspeed:type': 'ES:urban', lanes: '2' }, 30],
+    [{ highway: 'primary', maxspeed: 'ES:zone30' }, 30],
+    [{ highway: 'primary', maxspeed: '90', 'maxspeed:forward': '40' }, 40],
+    [{ highway: 'residential' }, 30],
+    [{ highway: 'residential', maxspeed: '0' }, 30],
+  ];
+  for (const [tags, limit] of cases) {
+    test(`${JSON.stringify(tags)} is driven a little under ${limit} km/h`, async () => {
+      const trip = await driveAlong(
+        [
+          [-20_000, 0],
+          [20_000, 0],
+        ],
+        tags,
+      );
+      assertBetween(kmhOf(trip), limit * 0.8, limit);
+    });
+  }
+});
+
+describe('journey time', () => {
+  const SECONDARY = { highway: 'secondary' };
+
+  test('a winding road is slower than a straight one', async () => {
+    const hairpins = everyHundredMetres(50, (east, i) => [east / 2, (i % 2) * 90]);
+    const winding = kmhOf(await driveAlong(hairpins, SECONDARY));
+    assertBetween(winding / kmhOf(await driveAlong(straight(5), SECONDARY)), 0.4, 0.75);
+  });
+
+  test('a road is slower in a town, and slower still in a big city', async () => {
+    const speedIn = async (around) => kmhOf(await driveAlong(straight(2), SECONDARY, around));
+    const [country, town, bigCity] = [
+      await speedIn(),
+      await speedIn(city('20000')),
+      await speedIn(city('1.600.000')),
+    ];
+    assert.ok(country > town * 1.2 && town > bigCity * 1.1, `${[country, town, bigCity]}`);
+    assertBetween(bigCity, 15, 25);
+  });
+
+  test('streets around a road make it built up, with no town on the map', async () => {
+    const around = { nodes: {}, ways: {} };
+    for (const [east] of straight(2)) {
+      around.nodes[`n${east}`] = [east, 400];
+      around.nodes[`s${east}`] = [east, -400];
+      around.ways[`n${east} p${east / 100} s${east}`] = {};
+    }
+    const among = kmhOf(await driveAlong(straight(2), SECONDARY, around));
+    assertBetween(among / kmhOf(await driveAlong(straight(2), SECONDARY)), 0.5, 0.85);
+  });
+
+  test('a mapped signal adds a wait in the country, but not again to the waits of a city', async () => {
+    const withSignal = straight(2).with(10, [1000, 0, { highway: 'traffic_signals' }]);
+    const extraSeconds = async (around) =>
+      (await driveAlong(withSignal, SECONDARY, around)).durationSeconds -
+      (await driveAlong(straight(2), SECONDARY, around)).durationSeconds;
+    assertNear(await extraSeconds(), 10, 1.5);
+    assertNear(await extraSeconds(city('600000')), 0, 0.1);
+  });
+
+  test('crossing a main road costs a wait, and crossing a lane does not', async () => {
+    const secondsAcross = async (highway) => {
+      const around = { nodes: { n: [1000, 50], s: [1000, -50] }, ways: { 'n p10 s': { highway } } };
+      return (await driveAlong(straight(2), { highway: 'tertiary' }, around)).durationSeconds;
+    };
+    assert.ok((await secondsAcross('primary')) > (await secondsAcross('service')) + 1);
+  });
+});
+
+describe('a choice between a toll motorway and a free road', () => {
+  const drawing = {
+    nodes: { a: [0, 0], b: [500, 0], c: [10_500, 0], d: [14_000, 0], m: [5500, 800] },
+    ways: {
+      'a b': { highway: 'tertiary', name: 'Calle Corta' },
+      'b m c': { highway: 'motorway', ref: 'E-15;AP-7 E-90', name: 'Autopista', toll: 'yes' },
+      'b c': { highway: 'secondary', ref: 'N-340', toll: 'no' },
+      'c d': { highway: 'primary', name: 'Avenida del Mar' },
+    },
+  };
+
+  test('flags the toll only when it is driven, and names the main roads in order', async () => {
+    const { route } = await drawMap(drawing);
+    const [out, back] = [route([0, 0], [14_000, 0]), route([14_000, 0], [0, 0])];
+    assert.deepEqual([out.usesToll, out.via], [true, ['AP-7', 'Avenida del Mar']]);
+    assert.deepEqual([back.usesToll, back.via], [false, ['Avenida del Mar', 'N-340']]);
+  });
+
+  test('gives the same time with and without the line', async () => {
+    const { router } = await drawMap(drawing);
+    const [from, to] = [at([100, 400]), at([13_000, 0])];
+    assert.equal(router.secondsBetween(from, to), router.route(from, to).durationSeconds);
+  });
+});
