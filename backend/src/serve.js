@@ -13,7 +13,18 @@ const LISTEN_ADVICE = {
   ENOTFOUND: ({ host }) => `HOST is ${host}, which is not a known name.`,
 };
 
-/** Opens the map and the database, and listens. Resolves to `{ url, sampleMap, stop() }`; `stop` drains. */
+const DRAIN_MS = 5000;
+
+/** Lets calls that have begun finish, for a while. Node alone would go on waiting for their kept-alive connections. */
+async function drain(app) {
+  const idleCloser = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(idleCloser);
+  clearTimeout(deadline);
+}
+
+/** Opens the map and the database, and listens. Resolves to `{ url, stop() }`; `stop` drains. */
 export async function serve(settings, { log }) {
   const db = await openDatabase(settings.databaseUrl);
   const map = await openPreparedMap(settings, log).catch(async (error) => {
@@ -25,13 +36,13 @@ export async function serve(settings, { log }) {
 
   async function stop() {
     await stopHousekeeping();
-    await app.close();
+    await drain(app);
     await Promise.all([db.destroy(), map.close()]);
   }
 
   try {
     const url = await app.listen({ port: settings.port, host: settings.host });
-    return { url, sampleMap: map.info.sample, stop };
+    return { url, stop };
   } catch (error) {
     await stop();
     const advice = LISTEN_ADVICE[error.code];

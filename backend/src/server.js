@@ -3,20 +3,16 @@ import { serve } from './serve.js';
 import { loadSettings } from './settings.js';
 import { runCommand } from './terminal/run-command.js';
 
-const DRAIN_LIMIT_MS = 10_000;
+const EXIT_ANYWAY_MS = 10_000;
 
 async function run() {
   const server = await serve(loadSettings(), { log: console.log });
-  if (server.sampleMap)
-    console.log(
-      'Running on the sample map: its roads are a schematic, so its quotes are examples.',
-    );
   console.log(`Taxi Request is at ${server.url}`);
 
   let stopping;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
-      setTimeout(() => process.exit(1), DRAIN_LIMIT_MS).unref();
+      setTimeout(() => process.exit(1), EXIT_ANYWAY_MS).unref();
       stopping ??= server.stop();
     });
   }

@@ -21,7 +21,7 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 /** Creates a file, and its folder, that other users of the machine cannot read. */
-export function createPrivateFile(file) {
+function createPrivateFile(file) {
   mkdirSync(path.dirname(file), { recursive: true });
   closeSync(openSync(file, 'a', OWNER_ONLY));
 }

@@ -1,12 +1,11 @@
 import { Refusal } from '../refusal.js';
 
-/** Runs a commander program. A refusal is printed plainly; anything else is a fault and keeps its stack. */
-export async function runCommand(program) {
-  try {
-    await program.parseAsync();
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    console.error(error.message);
-    process.exitCode = 1;
-  }
+/** A refusal is printed plainly and fails the command; anything else is a fault and keeps its stack. */
+export function printRefusal(error) {
+  if (!(error instanceof Refusal)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
 }
+
+/** Runs a commander program. */
+export const runCommand = (program) => program.parseAsync().catch(printRefusal);

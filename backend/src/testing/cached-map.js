@@ -1,23 +1,17 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS } from '@taxi-request/common';
-import { PROJECT_ROOT } from '../settings.js';
+import { fingerprint } from '../../../scripts/setup/fingerprint.js';
+import { prepareMap } from '../map/prepare-map.js';
+import { PROJECT_ROOT, parseSettings } from '../settings.js';
 
 const CACHE_DIR = path.join(PROJECT_ROOT, 'node_modules', '.cache', 'taxi-request-maps');
-const BUILDER_FOLDERS = ['map', 'routing', 'places'];
-
-async function builderFingerprint() {
-  const hash = createHash('sha256');
-  for (const folder of BUILDER_FOLDERS) {
-    const dir = path.join(import.meta.dirname, '..', folder);
-    const files = await readdir(dir, { recursive: true });
-    const sources = files.filter((file) => path.extname(file) && !file.includes('__tests__'));
-    for (const file of sources.sort()) hash.update(await readFile(path.join(dir, file)));
-  }
-  return hash.digest('hex').slice(0, 16);
-}
+const BUILDER = fingerprint(PROJECT_ROOT, [
+  'backend/src/map',
+  'backend/src/routing',
+  'backend/src/places',
+]);
 
 async function removeOldMaps() {
   for (const name of await readdir(CACHE_DIR)) {
@@ -27,19 +21,17 @@ async function removeOldMaps() {
   }
 }
 
-/**
- * A data folder whose `map` holds a built map, shared by all test processes until the builder's source
- * changes. `build(mapDir, scratchDir)` makes it.
- */
-export async function cachedDataDir(name, build) {
-  const dataDir = path.join(CACHE_DIR, `${name}-${await builderFingerprint()}`);
+/** A `DATA_DIR` with the map of a `MAP_SOURCE`, shared by all test processes until the builder's code changes. */
+export async function cachedDataDir(mapSource) {
+  const dataDir = path.join(CACHE_DIR, `${path.basename(mapSource)}-${BUILDER}`);
   if (existsSync(dataDir)) return dataDir;
 
   await mkdir(CACHE_DIR, { recursive: true });
   await removeOldMaps();
   const draft = await mkdtemp(`${dataDir}-draft-`);
   try {
-    await build(path.join(draft, 'map'), draft);
+    const quietly = { log: () => {}, showProgress: (work) => work() };
+    await prepareMap(parseSettings({ DATA_DIR: draft, MAP_SOURCE: mapSource }), quietly);
     await rename(draft, dataDir);
   } catch (error) {
     await rm(draft, { recursive: true, force: true });
@@ -48,3 +40,5 @@ export async function cachedDataDir(name, build) {
   }
   return dataDir;
 }
+
+export const cachedMapDir = async (mapSource) => path.join(await cachedDataDir(mapSource), 'map');

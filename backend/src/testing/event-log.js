@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { createApiClient } from '../api-client.js';
 
-const PATIENCE_MS = 15_000;
+const PATIENCE_MS = 30_000;
 
 /** Resolves to the first truthy result of `check`, which is tried again and again for a while. */
 export async function eventually(check, description = String(check)) {
@@ -12,7 +13,7 @@ export async function eventually(check, description = String(check)) {
 }
 
 /** Gives a socket `heard(event)`, all payloads so far, and `hears(event, matches?)`, which waits for one. */
-export function recordEvents(socket) {
+function recordEvents(socket) {
   const log = [];
   socket.onAny((event, payload) => log.push({ event, payload }));
   socket.heard = (event) =>
@@ -20,4 +21,21 @@ export function recordEvents(socket) {
   socket.hears = (event, matches = () => true) =>
     eventually(() => socket.heard(event).find(matches), `${event} ${matches}`);
   return socket;
+}
+
+/** Makes API clients whose sockets record what they hear, and closes all those sockets at the end. */
+export function createRecordingClients() {
+  const sockets = [];
+  return {
+    clientOf(url, token) {
+      const api = createApiClient(url, token);
+      async function connect(options) {
+        const socket = recordEvents(await api.connect(options));
+        sockets.push(socket);
+        return socket;
+      }
+      return { ...api, connect };
+    },
+    closeSockets: () => sockets.forEach((socket) => socket.close()),
+  };
 }

@@ -1,11 +1,10 @@
-import { createApiClient } from '../api-client.js';
 import { buildApp } from '../app.js';
 import { openDatabase } from '../db/open-database.js';
 import { doChoresOnce, startHousekeeping } from '../housekeeping.js';
 import { createOperatorProgram } from '../operator/program.js';
 import { RATES_PER_MINUTE } from '../rate-limits.js';
 import { parseSettings } from '../settings.js';
-import { recordEvents } from './event-log.js';
+import { createRecordingClients } from './event-log.js';
 import { storePerson } from './people.js';
 import { openSampleMap } from './sample-map.js';
 import { createTestClock } from './test-clock.js';
@@ -29,7 +28,7 @@ export async function startTestServer(t, options = {}) {
   };
   const map = options.map ?? (await openSampleMap());
   const clock = createTestClock(now);
-  const sockets = [];
+  const { clientOf, closeSockets } = createRecordingClients();
   let port = 0;
   let stopHousekeeping;
 
@@ -70,15 +69,7 @@ export async function startTestServer(t, options = {}) {
     },
 
     /** An API client (see `createApiClient`) whose sockets record what they hear, and close with the test. */
-    client(token) {
-      const api = createApiClient(server.url, token);
-      async function connect(socketOptions) {
-        const socket = recordEvents(await api.connect(socketOptions));
-        sockets.push(socket);
-        return socket;
-      }
-      return { ...api, connect };
-    },
+    client: (token) => clientOf(server.url, token),
 
     /** A signed-in person (see `storePerson`) together with their client. */
     async signUp(details) {
@@ -99,7 +90,7 @@ export async function startTestServer(t, options = {}) {
 
   await server.start();
   t.after(async () => {
-    for (const socket of sockets) socket.close();
+    closeSockets();
     await server.stop();
     if (!options.map) await map.close();
     await database.drop?.();
