@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { changeDriverProfile, useDriverProfile } from '@/api/driver';
+import { stopBackgroundTracking } from '@/location/background-tracking';
 import { trackDriver, useTracking } from '@/location/driver-tracking';
 import { watchAppInFront } from '@/state/app-in-front';
 import { useConnection } from '@/state/connection';
@@ -31,6 +32,8 @@ function DriverTracking() {
   const online = Boolean(useDriverProfile().data?.online);
   const inRide = Boolean(useActiveRide());
   const working = online || inRide;
+  // The system brings back the task of an app that was closed while online.
+  useEffect(() => void stopBackgroundTracking(), []);
   useEffect(() => (working ? trackDriver() : undefined), [working]);
 
   // Every failed attempt is a new `problem`, so a change that does not get through is made again.

@@ -1,6 +1,7 @@
 import { DURATIONS } from '@taxi-request/common';
 import { changeDriverProfile, loadDriverProfile, sendPosition } from '@/api/driver';
 import { loadActiveRide } from '@/api/rides';
+import { storeTaxiPosition } from '@/state/rides';
 import { createUserStore } from '@/state/user-store';
 import { startBackgroundTracking, stopBackgroundTracking } from './background-tracking';
 import { locateDevice, locateQuietly } from './device-location';
@@ -24,6 +25,7 @@ async function findPosition(locate) {
 
 /** A position that does not arrive is not sent again: the next one replaces it. */
 async function report(point) {
+  storeTaxiPosition({ ...point, etaMin: null });
   await sendPosition(point).catch(async ({ code }) => {
     if (code === 'driver_offline')
       await Promise.allSettled([loadDriverProfile(), loadActiveRide()]);

@@ -34,9 +34,10 @@ export function storeRide(ride) {
   });
 }
 
+/** Moves the active ride's taxi. A driver's own report needs no `rideId`. */
 export function storeTaxiPosition({ rideId, ...driverPosition }) {
   const rides = useRides.getState();
   const ride = selectActiveRide(rides);
-  if (ride?.id !== rideId) return;
-  useRides.setState({ byId: { ...rides.byId, [rideId]: { ...ride, driverPosition } } });
+  if (!ride || (rideId && rideId !== ride.id)) return;
+  useRides.setState({ byId: { ...rides.byId, [ride.id]: { ...ride, driverPosition } } });
 }

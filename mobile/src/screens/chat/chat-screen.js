@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -14,9 +13,7 @@ import { useChat, useUnreadMessages } from '@/state/chats';
 import { RideGate } from '../ride/ride-gate';
 import { otherParty, statusHeadline } from '../ride/ride-status';
 import { Composer } from './composer';
-import { MessageBubble } from './message-bubble';
-
-const KEEP_NEWEST_IN_VIEW = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+import { MessageList } from './message-list';
 
 export function ChatScreen() {
   const { t } = useTranslation();
@@ -63,18 +60,7 @@ function Messages({ ride }) {
   const { messages } = useChat(ride.id);
   useMarkRead(ride.id);
 
-  if (messages.length > 0) {
-    return (
-      <FlashList
-        data={messages}
-        keyExtractor={(message) => message.id}
-        renderItem={({ item }) => <MessageBubble message={item} />}
-        maintainVisibleContentPosition={KEEP_NEWEST_IN_VIEW}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-      />
-    );
-  }
+  if (messages.length > 0) return <MessageList messages={messages} />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (isPending) return <LoadingState />;
   return (

@@ -1,10 +1,12 @@
 import { LIMITS, messageBodySchema } from '@taxi-request/common';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
 import { useSendMessage } from '@/api/chat';
 import { ErrorBanner } from '@/components/banner';
 import { IconButton } from '@/components/button';
 import { TextField } from '@/components/text-field';
+import { size, space } from '@/design/tokens';
 import { useChat, writeDraft } from '@/state/chats';
 
 const COUNT_FROM_LENGTH = LIMITS.messageLength * 0.8;
@@ -36,7 +38,7 @@ export function Composer({ rideId }) {
         error={problems[invalidity?.issues[0].code]}
         limit={draft.body.length >= COUNT_FROM_LENGTH ? LIMITS.messageLength : undefined}
         multiline
-        numberOfLines={linesFor(draft.body)}
+        contentStyle={styles.text}
         trailing={
           <IconButton
             plain
@@ -52,7 +54,13 @@ export function Composer({ rideId }) {
   );
 }
 
-const ONE_LINE_LENGTH = 28;
-const MOST_LINES = 4;
-
-const linesFor = (body) => (body.length > ONE_LINE_LENGTH || body.includes('\n') ? MOST_LINES : 1);
+const styles = StyleSheet.create({
+  text: {
+    maxHeight: 132,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    paddingRight: size.button,
+    // A phone's box grows with its text unasked.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+});

@@ -1,10 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Moon from 'lucide-react-native/icons/moon';
 import Power from 'lucide-react-native/icons/power';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
 import { StatusPill } from '@/components/status-pill';
 import { goOffline, goOnline, useTracking } from '@/location/driver-tracking';
 import { useActiveRide } from '@/state/rides';
@@ -17,24 +19,36 @@ import { SwitchRow } from './switch-row';
 
 export function DriverHomeScreen() {
   const { t } = useTranslation();
-  const inRide = Boolean(useActiveRide());
-  const title = t('driver.home.title');
-  const verified = <StatusPill icon={BadgeCheck} tone="success" label={t('driver.verified')} />;
   return (
-    <ProfileGate title={title}>
-      {(profile) => {
-        const obstacle = obstacleFor(profile);
-        return (
-          <Screen title={title} action={profile.verification === 'verified' && verified}>
-            {obstacle && <StandingBanner obstacle={obstacle} />}
-            <OnlineSwitch online={profile.online} disabled={Boolean(obstacle)} />
-            <LocationBanner />
-            <ActiveRideBanner />
-            {profile.online && !inRide && <OfferList />}
-          </Screen>
-        );
-      }}
+    <ProfileGate title={t('driver.home.title')}>
+      {(profile) => <Requests profile={profile} />}
     </ProfileGate>
+  );
+}
+
+function Requests({ profile }) {
+  const { t } = useTranslation();
+  const inRide = Boolean(useActiveRide());
+  const obstacle = obstacleFor(profile);
+  const verified = profile.verification === 'verified' && (
+    <StatusPill icon={BadgeCheck} tone="success" label={t('driver.verified')} />
+  );
+  const invitation = (
+    <EmptyState
+      icon={Moon}
+      tone="violet"
+      title={t('driver.home.resting')}
+      text={t('driver.home.restingHint')}
+    />
+  );
+  return (
+    <Screen title={t('driver.home.title')} action={verified}>
+      {obstacle && <StandingBanner obstacle={obstacle} />}
+      <OnlineSwitch online={profile.online} disabled={Boolean(obstacle)} />
+      <LocationBanner />
+      <ActiveRideBanner />
+      {!inRide && !obstacle && (profile.online ? <OfferList /> : invitation)}
+    </Screen>
   );
 }
 

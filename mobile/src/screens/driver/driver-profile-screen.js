@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { driverDetailsSchema } from '@taxi-request/common';
+import { VERIFIED_FIELDS, driverDetailsSchema } from '@taxi-request/common';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +11,6 @@ import { Screen } from '@/components/screen';
 import { useSchemaForm } from '@/forms/use-schema-form';
 import { LicenceCard, PaymentCard, StandingCard, VehicleCard } from './profile-cards';
 import { ProfileGate } from './profile-gate';
-
-const VERIFIED_FIELDS = ['licenceNumber', 'municipality', 'vehiclePlate'];
-
-const formSchema = driverDetailsSchema.refine(
-  ({ acceptsCash, acceptsCard }) => acceptsCash || acceptsCard,
-  { path: ['acceptsCard'] },
-);
 
 const detailsOf = (profile) =>
   Object.fromEntries(Object.keys(driverDetailsSchema.shape).map((name) => [name, profile[name]]));
@@ -38,7 +31,7 @@ export function DriverProfileScreen() {
 function ProfileForm({ profile }) {
   const { t } = useTranslation();
   const [unconfirmed, setUnconfirmed] = useState(null);
-  const { control, handleSubmit, reset, formState } = useSchemaForm(formSchema, {
+  const { control, handleSubmit, reset, formState } = useSchemaForm(driverDetailsSchema, {
     defaultValues: detailsOf(profile),
   });
   const saving = useMutation({
@@ -50,19 +43,16 @@ function ProfileForm({ profile }) {
     undoesVerification(profile, details) ? setUnconfirmed(details) : saving.mutate(details),
   );
 
-  const footer = formState.isDirty ? (
+  const isSaved = saving.isSuccess && !formState.isDirty;
+
+  const footer = (
     <>
-      <ErrorBanner error={saving.error} />
-      <Button
-        label={saving.error ? t('common.retry') : t('common.save')}
-        busy={saving.isPending}
-        onPress={save}
-      />
+      <ErrorBanner error={saving.error} onRetry={save} />
+      {isSaved && (
+        <Banner role="status" icon={CircleCheck} tone="success" text={t('driver.profile.saved')} />
+      )}
+      <Button label={t('common.save')} busy={saving.isPending} onPress={save} />
     </>
-  ) : (
-    saving.isSuccess && (
-      <Banner role="status" icon={CircleCheck} tone="success" text={t('driver.profile.saved')} />
-    )
   );
 
   return (

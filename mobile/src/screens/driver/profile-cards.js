@@ -2,11 +2,11 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, CardHeader } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
-import { Heading, Text } from '@/components/text';
 import { FormField } from '@/forms/form-field';
 import { useUser } from '@/state/session';
 import { PersonRow } from '../ride/person-row';
@@ -65,24 +65,26 @@ export function PaymentCard({ control }) {
   const { t } = useTranslation();
   const { field: cash } = useController({ control, name: 'acceptsCash' });
   const { field: card } = useController({ control, name: 'acceptsCard' });
-  const row = ({ name, value, onChange }, icon) => (
-    <SwitchRow
-      icon={icon}
-      label={t(`driver.profile.fields.${name}`)}
-      value={value}
-      onChange={onChange}
-    />
-  );
+
+  function row(method, otherMethod, icon) {
+    // One way to pay must remain.
+    const change = (offered) => {
+      method.onChange(offered);
+      if (!offered) otherMethod.onChange(true);
+    };
+    const label = t(`driver.profile.fields.${method.name}`);
+    return <SwitchRow icon={icon} label={label} value={method.value} onChange={change} />;
+  }
+
   return (
     <Card>
-      <Heading>{t('driver.profile.payment')}</Heading>
-      {row(cash, Banknote)}
-      {row(card, CreditCard)}
-      {!cash.value && !card.value && (
-        <Text role="alert" variant="caption" tone="danger">
-          {t('driver.profile.noPayment')}
-        </Text>
-      )}
+      <CardHeader
+        icon={Wallet}
+        title={t('driver.profile.payment')}
+        subtitle={t('driver.profile.paymentHint')}
+      />
+      {row(cash, card, Banknote)}
+      {row(card, cash, CreditCard)}
     </Card>
   );
 }

@@ -5,6 +5,8 @@ import { Text } from '@/components/text';
 import { layout } from '@/design/layout';
 import { colours, size } from '@/design/tokens';
 
+const TRACK_COLOURS = { true: colours.success, false: colours.hairlineBright };
+
 /** A switch whose icon and label can be tapped too. */
 export function SwitchRow({ icon, label, hint, value, disabled, onChange }) {
   return (
@@ -27,7 +29,9 @@ export function SwitchRow({ icon, label, hint, value, disabled, onChange }) {
       </Pressable>
       <Switch
         aria-label={label}
-        color={colours.success}
+        color={colours.text}
+        thumbColor={value ? colours.text : colours.muted}
+        trackColor={TRACK_COLOURS}
         value={value}
         disabled={disabled}
         onValueChange={onChange}
@@ -39,5 +43,6 @@ export function SwitchRow({ icon, label, hint, value, disabled, onChange }) {
 
 const styles = StyleSheet.create({
   label: { minHeight: size.touch },
-  switch: Platform.select({ web: { height: 28 }, default: {} }),
+  // Phones size their own switches.
+  switch: Platform.OS === 'web' ? { height: 28 } : {},
 });

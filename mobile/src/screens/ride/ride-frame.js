@@ -7,10 +7,10 @@ import { Heading, Text } from '@/components/text';
 import { layout } from '@/design/layout';
 import { STATUS_LOOKS, nextStop, statusHeadline } from './ride-status';
 
-const MAP_SHARE = 0.32;
+const MAP_SHARE = 0.38;
 
 /** A ride on the map, following the taxi, over a panel that starts with its status. */
-export function RideFrame({ ride, role, subtitle, action, footer, children }) {
+export function RideFrame({ ride, role, subtitle, footer, children }) {
   const { t } = useTranslation();
   const { quote, driverPosition: taxi } = ride;
   const map = {
@@ -21,14 +21,8 @@ export function RideFrame({ ride, role, subtitle, action, footer, children }) {
     taxi,
     focus: taxi ? { points: [taxi, quote[nextStop(ride)]] } : undefined,
   };
-  const overlay = (
-    <>
-      <BackButton />
-      {action}
-    </>
-  );
   return (
-    <MapScreen map={map} mapShare={MAP_SHARE} overlay={overlay} footer={footer}>
+    <MapScreen map={map} mapShare={MAP_SHARE} overlay={<BackButton />} footer={footer}>
       <View style={layout.row}>
         <IconCircle {...STATUS_LOOKS[ride.status]} />
         <View style={layout.fill}>

@@ -72,7 +72,7 @@ function Link({ to }) {
 const NODE_SIZE = 24;
 
 const styles = StyleSheet.create({
-  timeline: { flexDirection: 'row', marginHorizontal: -space.xs },
+  timeline: { flexDirection: 'row', marginTop: space.xxs, marginHorizontal: -space.xs },
   step: { flex: 1, alignItems: 'center' },
   track: { flexDirection: 'row', alignItems: 'center', width: '100%', marginBottom: space.xxs },
   link: { flex: 1, height: 2 },

@@ -47,12 +47,7 @@ function CancelButton({ ride }) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button
-        variant="secondary"
-        label={t('rides.trip.cancel')}
-        style={layout.fill}
-        onPress={() => setAsking(true)}
-      />
+      <Button variant="secondary" label={t('rides.trip.cancel')} onPress={() => setAsking(true)} />
       {asking && <CancelDialog ride={ride} onClose={() => setAsking(false)} />}
     </>
   );
