@@ -28,11 +28,16 @@ const BY_NAME = {
   suburb: settlement('district', 3.6, 2000),
   neighbourhood: settlement('district', 2.8, 1000),
   locality: settlement('district', 1, 0),
-  street: spot('street', 1.8, '', 0),
-  square: spot('street', 2.6, 'plaza', 300, 'street'),
-  airport: spot('airport', 6, 'aeropuerto terminal internacional', 300),
-  terminal: spot('airport', 5, 'aeropuerto terminal', 300),
-  hotel: spot('hotel', 3, 'hotel apartamentos aparthotel hostal resort suites bungalows spa', 1500),
+  street: spot('street', 1.5, '', 0),
+  square: spot('street', 2.6, 'plaza', 500, 'street'),
+  airport: spot('airport', 4, 'aeropuerto terminal internacional llegadas salidas', 300),
+  terminal: spot('airport', 3.4, 'aeropuerto terminal llegadas salidas', 300),
+  hotel: spot(
+    'hotel',
+    3,
+    'hotel apartamentos aparthotel hostal resort suites bungalows spa adultos solo all inclusive',
+    1500,
+  ),
   campsite: spot('hotel', 2.4, 'camping', 1000, 'campsite'),
   beach: spot('beach', 3, 'playa cala', 1500),
   attraction: spot('sight', 3.1, '', 500),
@@ -40,8 +45,8 @@ const BY_NAME = {
   castle: spot('sight', 3.1, 'castillo', 500),
   church: spot('sight', 1.8, 'iglesia', 300),
   park: spot('sight', 2, 'parque jardin', 500),
-  viewpoint: spot('sight', 1.8, 'mirador', 500),
-  landmark: spot('sight', 1.2, '', 300),
+  viewpoint: spot('sight', 2.2, 'mirador', 500),
+  landmark: spot('sight', 1.6, '', 300),
   railway: spot('station', 3.2, 'estacion tren', 600),
   metro: spot('station', 2, 'metro estacion', 400),
   busStation: spot('station', 3.2, 'autobuses estacion terminal', 400, 'busStation'),
@@ -60,10 +65,14 @@ const BY_NAME = {
   venue: spot('venue', 0.6, '', 100),
 };
 
+/** The word that says what a category's places are, under which they are all listed; '' for none. */
+const kindWordOf = ({ family, words }) => (family === 'settlement' ? '' : words.split(' ')[0]);
+
 /** A built index stores each place's position in this list. */
 export const CATEGORIES = Object.entries(BY_NAME).map(([name, category], id) => ({
   id,
   name,
+  kindWord: kindWordOf(category),
   ...category,
 }));
 

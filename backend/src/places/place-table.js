@@ -3,7 +3,7 @@ import { CATEGORIES } from './categories.js';
 import { ListPacker } from './lists.js';
 import { formatMunicipalityCode } from './municipality-code.js';
 import { formatOsmRef } from './osm-ref.js';
-import { regionNames } from './regions.js';
+import { islandAt, provinceNames } from './regions.js';
 import { formatHouse } from './text/house-number.js';
 import { fold } from './text/words.js';
 
@@ -62,7 +62,7 @@ export function createDescriber(index, municipalities) {
     const town = signedName(municipality);
     const isSeat = [municipality.name, ...Object.values(municipality.names)].includes(settlement);
     const where = [isSeat ? town : settlement, town];
-    const region = regionNames({ lat, lng }, municipality.code)[0];
+    const region = islandAt({ lat, lng }) ?? provinceNames(municipality.code)[0];
     const parts = {
       town: [name === municipality.name ? town : name, town, region],
       district: [name, town, region],

@@ -29,11 +29,12 @@ const ISLANDS = [
 /** The province of a municipality code or of a postcode: both start with its number. */
 export const provinceOf = (code) => Math.floor(Number(code) / 1000);
 
-/** The names of the island and the province of a point, the one to show first. */
-export function regionNames({ lat, lng }, municipalityCode) {
-  const island = ISLANDS.find(
+/** A province's names, the one to show first. */
+export const provinceNames = (municipalityCode) =>
+  PROVINCES[provinceOf(municipalityCode) - 1] ?? [];
+
+/** The name of the island that a point is on, or undefined. */
+export const islandAt = ({ lat, lng }) =>
+  ISLANDS.find(
     ({ south, west, north, east }) => lat >= south && lat < north && lng >= west && lng < east,
-  );
-  const province = PROVINCES[provinceOf(municipalityCode) - 1] ?? [];
-  return island ? [island.name, ...province] : province;
-}
+  )?.name;

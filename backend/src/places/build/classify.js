@@ -1,4 +1,6 @@
 import { CATEGORY } from '../categories.js';
+import { meaningOf } from '../text/vocabulary.js';
+import { toWords } from '../text/words.js';
 
 const ANY = '*';
 
@@ -46,8 +48,16 @@ const LANDMARKS = {
   man_made: ['lighthouse', 'tower', 'pier', 'observatory', 'windmill'],
   tourism: ['artwork', 'picnic_site'],
 };
-const VENUE_KEYS = ['amenity', 'shop', 'leisure', 'office', 'healthcare', 'craft', 'building'];
+const VENUE_KEYS = ['amenity', 'shop', 'leisure', 'office', 'healthcare', 'craft'];
 const VENUE_LAND = ['industrial', 'commercial', 'retail', 'cemetery'];
+
+/** For a building or an area of which the map says only the name. */
+const CATEGORY_BY_FIRST_WORD = new Map([
+  ...['hotel', 'aparthotel', 'apartamentos', 'hostal', 'bungalows'].map((word) => [word, 'hotel']),
+  ['playa', 'beach'],
+  ['parque', 'park'],
+  ['iglesia', 'church'],
+]);
 
 const NOT_STREETS = ['proposed', 'construction', 'platform', 'corridor', 'bus_stop', 'services'];
 
@@ -78,7 +88,9 @@ function categoryNameOf(tags) {
   if (tags.highway === 'pedestrian') return 'square';
   const isLandmark = Object.entries(LANDMARKS).some(([key, values]) => values.includes(tags[key]));
   if (isLandmark || tags.historic) return 'landmark';
-  return VENUE_KEYS.some((key) => tags[key]) || VENUE_LAND.includes(tags.landuse) ? 'venue' : null;
+  if (VENUE_KEYS.some((key) => tags[key]) || VENUE_LAND.includes(tags.landuse)) return 'venue';
+  if (!tags.building && tags.area !== 'yes') return null;
+  return CATEGORY_BY_FIRST_WORD.get(meaningOf(toWords(tags.name))[0]) ?? 'venue';
 }
 
 /** 0–10. Beyond its category, a place counts by its people and by how widely it is written about. */
@@ -87,6 +99,8 @@ export function importanceOf(tags, category, nameCount) {
   const otherNames = Math.max(nameCount - 1, languages);
   const fame =
     (tags.wikidata || tags.wikipedia ? 0.8 : 0) + Math.min(1.8, 0.5 * Math.log2(1 + otherNames));
+  // Every airport is famous, and none may outrank its city.
+  if (category.kind === 'airport') return category.importance + fame / 2;
   if (category.family !== 'settlement') return category.importance + fame;
   const people = Number.parseInt(tags.population?.replace(/[., ]/g, '')) || 0;
   const byPeople = people > 0 ? Math.min(9, 1.2 * Math.log10(people)) : 0;

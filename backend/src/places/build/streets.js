@@ -15,10 +15,22 @@ const VOTES_OF_A_WAY = 20;
 /** Puts one municipality's ways and houses together. Gives each `{ street, parts }`. */
 export function assembleStreets(pieces) {
   const spellings = groupBy(pieces, ({ names }) => names[0]);
-  const namesakes = groupBy(spellings, ([name]) => meaningOf(toWords(name)).join(' ') || name);
+  const keys = keysOfOtherNames(pieces.filter(({ isWay }) => isWay));
+  const namesakes = groupBy(spellings, ([name]) => keys.get(keyOf(name)) ?? keyOf(name));
   return [...namesakes.values()]
     .flatMap((group) => splitByDistance(group.flatMap(([, spelt]) => spelt)))
     .map(toStreet);
+}
+
+const keyOf = (name) => meaningOf(toWords(name)).join(' ') || name;
+
+/** A house may know its street by a former name or in the other language: where to file those. */
+function keysOfOtherNames(ways) {
+  const keys = new Map();
+  const nameLists = [...new Set(ways.map(({ names }) => names))].map((names) => names.map(keyOf));
+  for (const [own, ...others] of nameLists) for (const other of others) keys.set(other, own);
+  for (const [own] of nameLists) keys.delete(own);
+  return keys;
 }
 
 /** Pieces in touching cells are one street; farther apart, they are namesakes in two villages. */
@@ -50,7 +62,9 @@ function toStreet(pieces) {
   const ways = pieces.filter(({ isWay }) => isWay);
   const backbone = ways.length > 0 ? ways : pieces;
   const prominence = backbone.reduce((sum, piece) => sum + piece.prominence, 0) / backbone.length;
-  const size = Math.min(1.2, 0.5 * Math.log10(pieces.length));
+  // A street that only a house or two name is often their misspelling of another.
+  const isHearsay = ways.length === 0 && pieces.length <= 2;
+  const size = isHearsay ? -0.8 : Math.min(1.2, 0.5 * Math.log10(pieces.length));
   const points = backbone.flatMap((piece) => piece.points);
   const street = new Place({
     // The lowest id is the oldest element, and so the likeliest to be in the next extract too.

@@ -28,4 +28,6 @@ export function attachTerminals(places) {
     terminal.translations = null;
   }
   for (const [airport, terminal] of mainTerminals) airport.moveTo(terminal);
+  // So that "Granada airport" finds one that is named after a poet.
+  for (const airport of airports) airport.names.push('Aeropuerto');
 }

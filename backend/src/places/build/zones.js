@@ -1,7 +1,7 @@
 import { CATEGORY } from '../categories.js';
 import { Numbering } from '../lists.js';
 import { formatMunicipalityCode } from '../municipality-code.js';
-import { regionNames } from '../regions.js';
+import { islandAt, provinceNames } from '../regions.js';
 import { withHalves } from './names.js';
 import { isSettlement } from './settlements.js';
 
@@ -20,7 +20,8 @@ export function assignZones(places, { municipalities, settlementsAround }) {
 
   function surroundingsOf(place) {
     const { name, names } = municipalities.get(formatMunicipalityCode(place.municipality));
-    const regions = regionNames(place, place.municipality);
+    const province = provinceNames(place.municipality);
+    const island = islandAt(place);
     // "Costa Adeje" is not Adeje, near a Costa: a settlement is located only by greater ones.
     const around = settlementsAround(place)
       .filter(({ settlement }) => !isSettlement(place) || settlement.importance > place.importance)
@@ -29,7 +30,8 @@ export function assignZones(places, { municipalities, settlementsAround }) {
       localities.numberOf(place.municipality, {
         names: [...withHalves(name), ...Object.values(names)],
       }),
-      localities.numberOf(regions.join(), { names: regions }),
+      localities.numberOf(`province ${province}`, { names: province }),
+      ...(island ? [localities.numberOf(island, { names: [island] })] : []),
       ...around.map(({ settlement }) => localities.numberOf(settlement)).sort((a, b) => a - b),
     ];
     return {

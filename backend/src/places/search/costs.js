@@ -11,7 +11,7 @@ export const BONUS = {
 export const NEAR_HALF_METRES = 20_000;
 
 /** What it costs to take the query other than as it stands. */
-export const WORDING = { unglued: 1.5, addressOnly: 3 };
+export const WORDING = { unglued: 0.8, addressOnly: 3 };
 
 /** What it costs to read a typed word as a word of the map. */
 export const READING = {
@@ -20,7 +20,10 @@ export const READING = {
   /** Two typed words that the map writes as one. */
   joined: 0.5,
   /** By the letters typed: the longer a word, the likelier that it is finished. */
-  prefix: [0, 0.3, 0.8, 1.4, 2, 2.4],
+  prefix: [0, 0.3, 0.8, 1.4, 2],
+  /** Beyond those, by whether it is a common word as it stands: "Palma" is seldom "Palmas". */
+  longPrefix: { rare: 2.4, common: 3.4 },
+  cognate: 2.2,
   abbreviation: 2.5,
   /** By the number of edits. */
   typo: [0, 2.6, 5],
@@ -32,15 +35,20 @@ export const READING = {
 /** What a typed word costs when it is not in the name. */
 export const ELSEWHERE = {
   category: 0.6,
+  /** "Town" or "centre" after a settlement, which may as well be part of another's name. */
+  settlementCategory: 1.4,
   municipality: 0.5,
-  /** A settlement nearby, which may be in another municipality. */
-  settlement: 1.4,
-  region: 2,
+  /** The island, or a settlement nearby, which may be in another municipality. */
+  settlement: 1.3,
+  province: 2.5,
   /** "Calle" for a street that is an avenida. */
   otherStreetType: 2.5,
   /** A number that the street is not known to have. */
   unknownHouse: 0.5,
 };
+
+/** Naming a settlement less important than this costs the difference too. */
+export const WELL_KNOWN_SETTLEMENT = 4;
 
 /** What a typed word costs when it is nowhere. */
 export const MISSING = { filler: 0.5, aside: 4, number: 4, generic: 5.5, distinctive: 9 };
@@ -54,8 +62,14 @@ export const NAME = {
   untypedWord: 0.5,
   /** A street may go by its last word, but a town goes by its first. */
   untypedStartOfSettlement: 2,
+  /** "Playa Pocillos" is the beach before it is a hotel of that name. */
+  otherKind: 0.7,
+  /** "Madrid airport" is not the district or the station called Aeropuerto. */
+  noAirport: 2,
+  /** A query of nothing but localities wants one of them, not a hotel named after it. */
+  onlyLocalities: 2,
   outOfOrder: 0.8,
-  otherName: 0.6,
+  otherName: 0.8,
 };
 
 /** Results this far below the best are noise. */

@@ -8,7 +8,7 @@ import { NO_LOCALITY } from './typed-word.js';
 const PREFERENCE_FOR_NAME = 1;
 
 /**
- * `{ cost, house }` of reading the typed `words` as the name at `from..to` of the index's
+ * `{ cost, house, isLocated }` of reading the typed `words` as the name at `from..to` of the index's
  * `placeWords`. The cost is Infinity when too much is missing for the place to be meant.
  */
 export function matchName(index, marks, words, place, from, to) {
@@ -68,7 +68,7 @@ export function matchName(index, marks, words, place, from, to) {
   else if (missingWeight > 0) {
     cost += Math.max(0, importances[place] / IMPORTANCE_STEPS - PARTIAL_MATCH_IMPORTANCE);
   }
-  return { cost, house: number?.house ?? null };
+  return { cost, house: number?.house ?? null, isLocated: paidLocality !== NO_LOCALITY };
 }
 
 /** What it costs to leave some of a name untyped. */

@@ -1,11 +1,19 @@
 import { packPairs } from '../lists.js';
+import { catalanSpellingsOf } from '../text/cognates.js';
 import { synonymsOf, VOCABULARY } from '../text/vocabulary.js';
 import { findPrefix, findWord } from '../word-index/trie.js';
 import { findTypos } from '../word-index/typos.js';
 import { usesOf } from '../word-index/uses.js';
 import { READING } from './costs.js';
 
-const LETTERS_FOR = { translation: 3, abbreviation: 3, oneTypo: 4, typoInPrefix: 5, twoTypos: 7 };
+const LETTERS_FOR = {
+  translation: 3,
+  abbreviation: 3,
+  oneTypo: 4,
+  cognate: 6,
+  typoInPrefix: 5,
+  twoTypos: 7,
+};
 
 const single = (id, cost) => ({ from: id, to: id + 1, cost });
 
@@ -39,21 +47,31 @@ export function createWordReader(index, spellingIndex) {
     };
     const guesses = /^\d/.test(text) ? [] : guessesAt(index, text, spelling);
     const translated = text.length >= LETTERS_FOR.translation ? [...exact, ...guesses] : exact;
-    return [...exact, ...guesses, ...translated.flatMap(translations), ...joins(index, words, at)];
+    return [
+      ...exact,
+      ...guesses,
+      ...translated.flatMap(translations),
+      ...cognates(index, text),
+      ...joins(index, words, at),
+    ];
   };
 }
 
 function guessesAt(index, text, { isLast, uses, isKnownStart }) {
   const { length } = text;
   const isKnown = uses > 0;
+  const isCommon = uses >= READING.typoOfKnownWord.length;
   const guesses = [];
   const longer = findPrefix(index, text);
   if (longer && isLast) {
-    guesses.push({ ...longer, cost: READING.prefix[length] ?? READING.prefix.at(-1) });
+    guesses.push({
+      ...longer,
+      cost: READING.prefix[length] ?? READING.longPrefix[isCommon ? 'common' : 'rare'],
+    });
   } else if (longer && !isKnown && length >= LETTERS_FOR.abbreviation) {
     guesses.push({ ...longer, cost: READING.abbreviation });
   }
-  if (length < LETTERS_FOR.oneTypo || uses >= READING.typoOfKnownWord.length) return guesses;
+  if (length < LETTERS_FOR.oneTypo || isCommon) return guesses;
 
   const typos = findTypos(index, text, {
     maxEdits: length >= LETTERS_FOR.twoTypos && !isKnown ? 2 : 1,
@@ -64,6 +82,14 @@ function guessesAt(index, text, { isLast, uses, isKnownStart }) {
     guesses.push({ from, to, cost: READING.typo[edits] + doubt });
   }
   return guesses;
+}
+
+function cognates(index, text) {
+  if (text.length < LETTERS_FOR.cognate) return [];
+  return catalanSpellingsOf(text)
+    .map((spelling) => findWord(index, spelling))
+    .filter(Boolean)
+    .map((id) => single(id, READING.cognate));
 }
 
 /** "Bel air" for "Belair": both typed words stand for the one. */

@@ -1,38 +1,53 @@
 import { metresBetween } from '@taxi-request/common';
-
 import { AIRFIELD_METRES } from '../build/terminals.js';
 import { CATEGORIES, CATEGORY } from '../categories.js';
 import { MUNICIPALITY_CODES } from '../municipality-code.js';
 import { positionOf } from '../place-table.js';
-import { regionNames } from '../regions.js';
+import { islandAt, provinceNames } from '../regions.js';
 import { buildWordIndex } from '../word-index/build-word-index.js';
 import { createFinder } from './finder.js';
 
 // An alias is often a person, and "Picasso" is the museum before it is the airport.
-const IMPORTANCE = { name: 6.4, alias: 4.6 };
+const IMPORTANCE = { name: 5.8, alias: 4.4 };
 
 /**
  * What a search takes from the operator's records: the municipalities served, a small index of the
  * terminals, and the map's own places for those airports, which must not compete with them.
  */
-export function prepareRecords({ areas, airports }, { mapIndex, municipalities }) {
+export function prepareRecords(records, { mapIndex, municipalities }) {
   const isServed = new Uint8Array(MUNICIPALITY_CODES);
-  for (const code of areas.flatMap((area) => area.municipalities)) isServed[Number(code)] = 1;
+  for (const code of records.areas.flatMap((area) => area.municipalities))
+    isServed[Number(code)] = 1;
+  const { places, index } = indexTerminals(records, municipalities);
+  return {
+    isServed,
+    hiddenPlaces: placesOnAirfields(mapIndex, records.airports),
+    findAirports: createFinder(index, mapIndex),
+    airportOf: (place) => places[place].airport,
+  };
+}
 
-  const hiddenPlaces = new Set();
+function placesOnAirfields(mapIndex, airports) {
+  const places = new Set();
   mapIndex.categories.forEach((category, place) => {
     if (CATEGORIES[category].kind !== 'airport') return;
     const position = positionOf(mapIndex, place);
     if (airports.some((airport) => metresBetween(airport, position) <= AIRFIELD_METRES)) {
-      hiddenPlaces.add(place);
+      places.add(place);
     }
   });
+  return places;
+}
 
+function indexTerminals({ areas, airports }, municipalities) {
   const sites = airports.map((airport, zone) => {
-    const { lat, lng, areaId } = airport;
-    const area = areas.find(({ id }) => id === areaId);
-    const municipality = Number(municipalities.at(airport)?.code ?? area?.municipalities[0] ?? 0);
-    return { airport, category: CATEGORY.airport, lat, lng, municipality, zone };
+    const { lat, lng, areaId, town } = airport;
+    const served = areas.find(({ id }) => id === areaId)?.municipalities ?? [];
+    const municipality = Number(served[0] ?? 0);
+    // People name an airport by where they are going: "Benidorm airport".
+    const towns = served.flatMap((code) => municipalities.get(code)?.name ?? []);
+    const region = [town, ...towns, islandAt(airport) ?? '', ...provinceNames(municipality)];
+    return { airport, category: CATEGORY.airport, lat, lng, municipality, zone, region };
   });
   const entriesUnder = (namesOf, importance) =>
     sites.map((site) => ({
@@ -41,19 +56,16 @@ export function prepareRecords({ areas, airports }, { mapIndex, municipalities }
       names: withTerminal(namesOf(site.airport), site.airport),
     }));
   const places = [
-    ...entriesUnder(({ names, code }) => [...Object.values(names), code], IMPORTANCE.name),
+    ...entriesUnder(
+      ({ names, code }) => [...Object.values(names), code, 'Airport'],
+      IMPORTANCE.name,
+    ),
     ...entriesUnder(({ aliases }) => aliases, IMPORTANCE.alias),
   ];
-  const localities = sites.map((site) => ({
-    names: [site.airport.town, ...regionNames(site, site.municipality)],
-  }));
-  const index = buildWordIndex({ places, localities, zones: sites.map(({ zone }) => [zone]) });
-  return {
-    isServed,
-    hiddenPlaces,
-    findAirports: createFinder(index, mapIndex),
-    airportOf: (place) => places[place].airport,
-  };
+  // Each zone has an empty municipality, so that all those names count as little as a province.
+  const localities = [...sites.map(({ region }) => ({ names: region })), { names: [] }];
+  const zones = sites.map(({ zone }) => [sites.length, zone]);
+  return { places, index: buildWordIndex({ places, localities, zones }) };
 }
 
 /** Each name bare, with "T2" and with "Terminal 2", since people say either, or leave it out. */

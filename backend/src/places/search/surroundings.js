@@ -1,11 +1,11 @@
 import { WEIGHTS } from '../text/vocabulary.js';
-import { END_OF_NAME } from '../word-index/build-word-index.js';
-import { ELSEWHERE } from './costs.js';
+import { END_OF_NAME, IMPORTANCE_STEPS } from '../word-index/build-word-index.js';
+import { ELSEWHERE, WELL_KNOWN_SETTLEMENT } from './costs.js';
 
 const UNKNOWN = -1;
 
-// A zone lists its municipality, then its region, then the settlements around.
-const LOCALITY_COSTS = [ELSEWHERE.municipality, ELSEWHERE.region];
+// A zone lists its municipality, then its province, then its island and the settlements around.
+const LOCALITY_COSTS = [ELSEWHERE.municipality, ELSEWHERE.province];
 
 /** Tells which typed words say where a place is. Each answer is worked out once for a query. */
 export class Surroundings {
@@ -62,11 +62,17 @@ export class Surroundings {
     for (let member = zoneStarts[zone]; member < zoneStarts[zone + 1]; member++) {
       const locality = zoneLocalities[member];
       if (!(this.#localityMask(locality) & (1 << typed))) continue;
-      const cost = LOCALITY_COSTS[member - zoneStarts[zone]] ?? ELSEWHERE.settlement;
+      const cost = LOCALITY_COSTS[member - zoneStarts[zone]] ?? this.#settlementCost(locality);
       for (let at = localityStarts[locality]; at < localityStarts[locality + 1]; at++) {
         word.found(this.#marks.costOf(typed, localityWords[at]), locality, cost);
       }
     }
+  }
+
+  /** "Palma" is seldom meant as the hamlet of that name. */
+  #settlementCost(locality) {
+    const importance = this.#index.localityImportances[locality] / IMPORTANCE_STEPS;
+    return ELSEWHERE.settlement + Math.max(0, WELL_KNOWN_SETTLEMENT - importance);
   }
 
   /** A locality is named by its first distinctive word: "Las Palmas" will do, "San" will not. */

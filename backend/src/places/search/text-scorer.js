@@ -1,11 +1,12 @@
 import { CATEGORIES } from '../categories.js';
 import { findHouse } from '../houses.js';
+import { WEIGHTS } from '../text/vocabulary.js';
 import { END_OF_NAME } from '../word-index/build-word-index.js';
-import { findWord } from '../word-index/trie.js';
-import { BONUS, ELSEWHERE, NAME } from './costs.js';
+import { BONUS, NAME } from './costs.js';
+import { Kinds } from './kinds.js';
 import { matchName, untypedCost } from './match-name.js';
 import { Surroundings } from './surroundings.js';
-import { TypedWord } from './typed-word.js';
+import { NO_LOCALITY, TypedWord } from './typed-word.js';
 import { WordMarks } from './word-marks.js';
 
 const IS_STREET = CATEGORIES.map(({ kind }) => kind === 'street');
@@ -18,8 +19,7 @@ export class TextScorer {
   #index;
   #marks;
   #surroundings;
-  #categoryWords;
-  #categoryMasks;
+  #kinds;
   #words;
   #readings;
   #absent;
@@ -31,17 +31,13 @@ export class TextScorer {
     this.#index = index;
     this.#marks = new WordMarks(index.wordWeights.length);
     this.#surroundings = new Surroundings(index, this.#marks);
-    this.#categoryWords = CATEGORIES.map(({ words }) =>
-      words.split(' ').map((word) => findWord(index, word)),
-    );
+    this.#kinds = new Kinds(index, this.#marks);
   }
 
   startQuery(words, readings) {
     this.#marks.mark(readings);
     this.#surroundings.forget();
-    this.#categoryMasks = this.#categoryWords.map((own) =>
-      own.reduce((mask, word) => mask | this.#marks.masks[word], 0),
-    );
+    this.#kinds.startQuery(words.length);
     this.#words = words.map((word) => new TypedWord(word));
     this.#readings = readings;
     this.#absent = 0;
@@ -52,11 +48,9 @@ export class TextScorer {
   markAbsent(typed) {
     const word = this.#words[typed];
     this.#absent |= 1 << typed;
-    if (word.houseCode) return;
-    const isCategory = this.#categoryMasks.some((mask) => mask & (1 << typed));
-    this.leastCostOfAbsentWords += isCategory
-      ? 0
-      : Math.min(word.missingCost(true), this.#surroundings.leastReading(this.#readings[typed]));
+    if (word.houseCode || this.#kinds.describesAny(typed)) return;
+    const asLocality = this.#surroundings.leastReading(this.#readings[typed]);
+    this.leastCostOfAbsentWords += Math.min(word.missingCost(true), asLocality);
   }
 
   /** `{ cost, house }` for the best of a place's names; null when none costs less than `limit`. */
@@ -64,17 +58,28 @@ export class TextScorer {
     if (this.#isHopeless(place, limit)) return null;
     this.#lookElsewhere(place);
 
-    const { placeStarts, placeWords } = this.#index;
+    const { placeStarts, placeWords, categories } = this.#index;
     const start = placeStarts[place];
+    const kindCost = this.#kinds.mismatchCost(categories[place]);
     let best = null;
     for (let from = start, to = start; to < placeStarts[place + 1]; to++) {
       if (placeWords[to] !== END_OF_NAME) continue;
       const match = matchName(this.#index, this.#marks, this.#words, place, from, to);
-      if (from > start) match.cost += NAME.otherName;
+      match.cost += kindCost + (from > start ? NAME.otherName : 0);
+      if (this.#isNamedAfterLocality(categories[place], match)) match.cost += NAME.onlyLocalities;
       if (match.cost < (best?.cost ?? limit)) best = match;
       from = to + 1;
     }
     return best;
+  }
+
+  /** Whether the query is only localities, and the place none of them. "Ibiza" may mean its airport. */
+  #isNamedAfterLocality(category, { isLocated }) {
+    const { family } = CATEGORIES[category];
+    if (family === 'settlement' || (family === 'airport' && !isLocated)) return false;
+    return this.#words.every(
+      (word) => word.locality !== NO_LOCALITY || word.weight === WEIGHTS.filler,
+    );
   }
 
   /** Two quick lower bounds turn away most candidates, the first without reading their names. */
@@ -86,7 +91,7 @@ export class TextScorer {
     if (this.leastCostOfAbsentWords - BONUS.houseNumber >= limit) return true;
 
     const everyWord = (1 << this.#words.length) - 1;
-    let lacking = everyWord & ~this.#categoryMasks[category];
+    let lacking = everyWord & ~this.#kinds.maskOf(category);
     if (lacking & this.#absent) {
       lacking &= ~this.#surroundings.maskOf(zones[place]);
       if (this.#costOfLacking(lacking & this.#absent, isStreet) >= limit) return true;
@@ -133,20 +138,12 @@ export class TextScorer {
       if (IS_STREET[category] && word.houseCode) {
         word.foundAsHouse(findHouse(this.#index, place, word.houseCode));
       }
-      if (this.#categoryMasks[category] & (1 << typed)) {
-        word.found(ELSEWHERE.category + this.#categoryReading(category, typed));
+      if (this.#kinds.maskOf(category) & (1 << typed)) {
+        word.found(this.#kinds.costOf(category, typed));
       }
       if (this.#surroundings.maskOf(zone) & (1 << typed)) {
         this.#surroundings.locate(zone, typed, word);
       }
     }
-  }
-
-  #categoryReading(category, typed) {
-    let least = Infinity;
-    for (const word of this.#categoryWords[category]) {
-      least = Math.min(least, this.#marks.costOf(typed, word));
-    }
-    return least;
   }
 }

@@ -11,7 +11,7 @@ const SHORTEST_GLUED_WORD = 5;
 
 // "Cala dor" and "lhospitalet" have lost an apostrophe, even if some hotel writes them so.
 const ELIDED_ARTICLE = /^[dls]h?[aeiou][a-z]/;
-const USES_OF_A_RARE_WORD = 5;
+const USES_OF_A_RARE_WORD = 20;
 
 /**
  * The ways to take a parsed query, as `{ words, cost }`, the plain one first. A word is
@@ -55,12 +55,8 @@ function wording(parts, cost) {
 
 /** "Siampark" as "siam park": an unknown word, cut where both halves are most used on the map. */
 function unglue(word, mayBeUnfinished, index) {
-  if (
-    ELIDED_ARTICLE.test(word) &&
-    usesOf(index, word.slice(1)) > usesOf(index, word) &&
-    usesOf(index, word) < USES_OF_A_RARE_WORD
-  )
-    return [word[0], word.slice(1)];
+  const isElided = ELIDED_ARTICLE.test(word) && usesOf(index, word) < USES_OF_A_RARE_WORD;
+  if (isElided && findWord(index, word.slice(1))) return [word[0], word.slice(1)];
   const isKnown = mayBeUnfinished ? findPrefix(index, word) : findWord(index, word);
   if (isKnown || word.length < SHORTEST_GLUED_WORD || /\d/.test(word)) return [word];
   const usesOfHalf = (text) =>

@@ -12,7 +12,7 @@ export const MAX_WORDS_IN_NAME = 24;
 /**
  * Everything that a search reads, as typed arrays. `places` come most important first, each with
  * `{ names, category, importance, lat, lng, municipality, zone }`. A zone is a list of numbers of
- * `localities`, and a locality is `{ names }`.
+ * `localities`, and a locality is `{ names, importance? }`.
  */
 export function buildWordIndex({ places, localities, zones }) {
   const dictionary = new Numbering();
@@ -28,10 +28,6 @@ export function buildWordIndex({ places, localities, zones }) {
   }
 
   const wordWeights = Float32Array.from(words, weightOf);
-  const kindWordOf = ({ category }) =>
-    category.reachMetres === undefined
-      ? alphabetical[dictionary.numberOf(category.words.split(' ', 1)[0])]
-      : END_OF_NAME;
   const [postingStarts, postings] = packPairs(words.length, (add) => {
     const lastPlace = new Int32Array(words.length).fill(-1);
     const post = (word, place) => {
@@ -41,7 +37,7 @@ export function buildWordIndex({ places, localities, zones }) {
     places.forEach((place, id) => {
       const own = placeWords.subarray(placeStarts[id], placeStarts[id + 1]);
       for (const word of searchable(own, wordWeights)) post(word, id);
-      post(kindWordOf(place), id);
+      post(alphabetical[dictionary.numberOf(place.category.kindWord)], id);
     });
   });
 
@@ -54,6 +50,11 @@ export function buildWordIndex({ places, localities, zones }) {
     ...{ wordWeights, postingStarts, postings, placeStarts, placeWords },
     ...{ localityStarts, localityWords, zoneStarts, zoneLocalities },
 
+    localityImportances: columnOf(
+      Uint8Array,
+      localities,
+      ({ importance = 10 }) => importance * IMPORTANCE_STEPS,
+    ),
     categories: column(Uint8Array, ({ category }) => category.id),
     importances: column(Uint8Array, ({ importance }) => importance * IMPORTANCE_STEPS),
     municipalities: column(Uint32Array, ({ municipality }) => municipality),

@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { shippedRecords } from '../../reference/index.js';
+import { assertNear, assertSteadyWhileTyping } from './assertions.js';
+import { offset } from './draw-places.js';
+import { BARCELONA, drawTowns, MADRID, MADRID_TERMINAL, MALAGA } from './drawn-towns.js';
+
+const records = shippedRecords();
+const { places } = await drawTowns().open();
+const search = (text, options) => places.search(text, { records, language: 'en', ...options });
+const first = (text, options) => search(text, options)[0];
+
+const STREET = 'Calle Marqués de Almenara';
+
+// prettier-ignore
+const FIRST_RESULTS = {
+  'abbreviations and left-out words': {
+    [STREET]: ['c/ Almenara Málaga', 'C/Almenara', 'Calle Almenara s/n Málaga', 'almenara street'],
+    'Pasaje de Almenara': ['pje. almenara'],
+    'Plaza de la Concordia': ['Plaza Concordia Málaga', 'pza concordia', 'Concordia Platz'],
+    'Calle Dos de Mayo': ['calle 2 de mayo'],
+  },
+  'Spanish, English and German words for Catalan names': {
+    "Carrer d'Aldana": ['c/ Aldana Barcelona', 'calle aldana barcelona', 'Aldanastraße'],
+    'Avinguda del Col·legi': ['avda. Col·legi', 'avenida del colegio'],
+    'Carrer de Frederic Massó': ['Frederico Massón'],
+    'Passeig de Vallcarca 87': ['Paseo de Vallcarca 87', 'Pº Vallcarca nº 87'],
+    'Plaça de Sant Jaume': ['plaza san jaime', 'placa sant jaume'],
+    "Platja d'en Rovira": ['Rovira beach', 'Strand Rovira Ibiza'],
+  },
+  'case, accents and punctuation': {
+    'Málaga': ['malaga', 'MÁLAGA', 'Ma\u0301laga', ' málaga\u00a0', 'Mála\u200bga', 'ｍａｌａｇａ'],
+    'Avinguda del Col·legi': ['Col·legi', 'Col.legi', 'Collegi', 'Coŀlegi'],
+    "Platja d'en Rovira": ["Platja d'en Rovira", 'Platja d’en Rovira', 'playa den rovira', 'playa d´en rovira'],
+    "Carrer d'Aldana": ['carrer daldana'],
+    'Hotel Belair Palmeral': ['bel air palmeral', 'belairpalmeral'],
+  },
+  'house numbers and pasted addresses': {
+    [`${STREET} 4`]: [
+      'C/Almenara 4, 29005 Málaga, España', '4 Calle Almenara, Malaga, Spain', 'calle almenara4',
+      'C. Marqués de Almenara, 4, Distrito Centro, 29005 Málaga', 'Calle Almenara 4\n29005 Málaga\nSpanien',
+      'Hotel Desconocido, Calle Almenara 4, Málaga', 'calle almenara 4 bajo izq.', 'calle almenara 4a',
+    ],
+    [`${STREET} 12B`]: ['calle almenara 12b', 'calle almenara 12 B, Málaga', 'calle almenara 12'],
+    'Carrer del Comte Ramon 64': ['Comte Ramon 64/66 5º 1ª', 'comte ramon 64, 5-1', 'comte ramon 64 piso 5 puerta 1'],
+    'Calle Dos de Mayo 7': ['calle 2 de mayo 7'],
+    'Buenaventura': ['Hotel Buenaventura, Avenida Desconocida 8, 29016 Málaga, Spain'],
+  },
+  'both names of a town': {
+    'Alacant/Alicante': ['Alacant', 'Alicante'],
+    'Eivissa': ['Eivissa', 'Ibiza', 'Ibiza town'],
+  },
+  'typos and unfinished words': {
+    'Temple de la Santa Colomina': ['santa colomna barcelona', 'santa colmoina', 'sta colomi'],
+    'Valdehiguera': ['valdehigera', 'baldeiguera', 'valdeh', 'valdeigu'],
+  },
+  'a kind of place and a town': {
+    'Catedral de la Asunción': ['Malaga cathedral', 'Kathedrale Málaga', 'take me to malaga cathedral'],
+    'Miramar': ['hotel ibiza', 'hotel miramar'],
+  },
+  'the reference airports': {
+    'Tenerife South Airport': ['Flughafen Teneriffa Süd', 'Flughafen Teneriffa Sued', 'Tenerife South airport', 'TFS', 'reina sofia'],
+    'Málaga Airport': ['malaga airport', 'aeropuerto malaga', 'malaga flugh', 'malaga airprot', 'agp'],
+    'Barcelona Airport T1': ['barcelona airport', 'bcn terminal 1'],
+    'Barcelona Airport T2': ['el prat t2', 'Flughafen Barcelona Terminal 2'],
+  },
+};
+
+for (const [topic, queriesByLabel] of Object.entries(FIRST_RESULTS)) {
+  describe(topic, () => {
+    for (const [label, queries] of Object.entries(queriesByLabel)) {
+      for (const query of queries) {
+        test(JSON.stringify(query), () => assert.equal(first(query)?.label, label));
+      }
+    }
+  });
+}
+
+test('a house is at its own door, with an address that stands alone', () => {
+  const { lat, lng, placeId, ...shown } = first('almenara 40');
+  assertNear({ lat, lng }, offset(MALAGA, 380, 310), 1);
+  assert.match(placeId, /^osm:way\/\d+:40$/);
+  assert.deepEqual(shown, {
+    label: `${STREET} 40`,
+    address: `${STREET} 40, Málaga`,
+    isAirport: false,
+    kind: 'address',
+    town: 'Málaga',
+  });
+});
+
+test('an unknown number gives the street with no number, beside its neighbour if it has one', () => {
+  for (const query of ['Calle Almenara 9999 Málaga', 'Calle Almenara 38']) {
+    const { label, kind, address } = first(query);
+    assert.deepEqual([label, kind, address], [STREET, 'street', `${STREET}, Málaga`]);
+  }
+  assertNear(first('Calle Almenara 38'), first('Calle Almenara 40'), 0);
+});
+
+test('of namesakes, the one in a service area comes first', () => {
+  assert.deepEqual(
+    search('Aldeaseca').map(({ town }) => town),
+    ['Málaga', 'Madrid'],
+  );
+});
+
+test('of namesakes, the one near the passenger comes first, unless the query says where', () => {
+  assert.equal(first('calle nogal', { near: BARCELONA }).town, 'Barcelona');
+  assert.equal(first('calle nogal', { near: MALAGA }).town, 'Málaga');
+  assert.equal(first('calle nogal madrid', { near: MALAGA }).town, 'Madrid');
+  assert.equal(first('calle nogal 08015').town, 'Barcelona');
+  assert.equal(first('calle nogal valdehiguera').address, 'Calle Nogal, Valdehiguera, Málaga');
+});
+
+test('the service areas follow the records of each call', () => {
+  const areas = [{ id: 'capital', centre: MADRID, municipalities: ['28079'] }];
+  assert.equal(first('Aldeaseca', { records: { areas, airports: [] } }).town, 'Madrid');
+});
+
+test('a served airport is its reference terminal, once, and a hotel named after it is no airport', () => {
+  const results = search('malaga airport');
+  const terminal = records.airports.find(({ code }) => code === 'AGP');
+  assert.deepEqual(
+    results
+      .filter(({ isAirport }) => isAirport)
+      .map(({ placeId, lat, lng }) => [placeId, lat, lng]),
+    [['airport:AGP', terminal.lat, terminal.lng]],
+  );
+  assert.equal(first('malaga airport inn').kind, 'hotel');
+  assert.equal(first('malaga airport inn').isAirport, false);
+});
+
+test('another airport is found on the map, at a passenger terminal', () => {
+  for (const query of ['Madrid airport', 'MAD airport', 'flughafen barajas']) {
+    assert.equal(first(query).isAirport, true);
+    assertNear(first(query), MADRID_TERMINAL, 5);
+  }
+  assertNear(first('barajas t4'), offset(MADRID_TERMINAL, 0, 2500), 5);
+});
+
+test('names follow the language, while the address keeps the one that a driver knows', () => {
+  const cathedral = first('catedral asuncion', { language: 'de' });
+  assert.equal(cathedral.label, 'Mariä-Himmelfahrt-Kathedrale');
+  assert.equal(cathedral.address, 'Catedral de la Asunción, Málaga');
+  assert.equal(first('miramar', { language: 'de' }).town, 'Ibiza-Stadt');
+  assert.equal(first('alacant', { language: 'es' }).label, 'Alicante');
+  assert.equal(first('agp', { language: 'de' }).label, 'Flughafen Málaga');
+});
+
+test('coordinates give a pin there, if it is in Spain', () => {
+  const { lat, lng, town, placeId } = first('36.7512, -4.3876');
+  assert.deepEqual([lat, lng, town, placeId], [36.7512, -4.3876, 'Málaga', null]);
+  assert.deepEqual(search('51.5074, -0.1278'), []);
+});
+
+test('nonsense finds nothing, and an unknown street does not bring up the others', () => {
+  for (const query of ['zzqxv', 'calle zzqxv', '', ' ', '"', '🚕'])
+    assert.deepEqual(search(query), []);
+  assert.ok(search('calle zzqxv malaga').every(({ kind }) => kind !== 'street'));
+});
+
+test('a street stays in the top five while the rest of its address is typed', () => {
+  assertSteadyWhileTyping(search, 'passeig de vallcarca 87, 08008 barcelona', ({ label }) =>
+    label.startsWith('Passeig de Vallcarca'),
+  );
+});
+
+test('no more results come than are asked for', () => {
+  assert.equal(search('calle', { limit: 3 }).length, 3);
+});
