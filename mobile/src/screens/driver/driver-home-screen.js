@@ -8,6 +8,7 @@ import { Card } from '@/components/card';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { StatusPill } from '@/components/status-pill';
+import { isLargeText } from '@/design/typography';
 import { goOffline, goOnline, useTracking } from '@/location/driver-tracking';
 import { useActiveRide } from '@/state/rides';
 import { ActiveRideBanner } from '../ride/active-ride-banner';
@@ -42,7 +43,7 @@ function Requests({ profile }) {
     />
   );
   return (
-    <Screen title={t('driver.home.title')} action={verified}>
+    <Screen title={t('driver.home.title')} action={!isLargeText && verified}>
       {obstacle && <StandingBanner obstacle={obstacle} />}
       <OnlineSwitch online={profile.online} disabled={Boolean(obstacle)} />
       <LocationBanner />

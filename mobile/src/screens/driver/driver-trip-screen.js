@@ -3,13 +3,13 @@ import { canCancel, nextDriverStep } from '@taxi-request/common';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useAdvanceRide } from '@/api/rides';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button, IconButton } from '@/components/button';
-import { layout } from '@/design/layout';
 import { placeName } from '@/i18n/place-text';
+import { ActionRow } from '../ride/action-row';
 import { MessageButton } from '../ride/message-button';
 import { PersonRow } from '../ride/person-row';
 import { RideFrame } from '../ride/ride-frame';
@@ -32,13 +32,20 @@ export function DriverTripScreen({ ride, role }) {
   const stop = ride.status === 'arrived' ? 'destination' : nextStop(ride);
   const phone = ride.passenger?.phone;
 
+  const stepButton = step && (
+    <Button
+      label={t(`driver.trip.steps.${step}`)}
+      disabled={advance.isPending}
+      onPress={() => advance.mutate(step)}
+    />
+  );
   const footer = (
     <>
       {advance.variables === step && (
         <ErrorBanner error={advance.error} onRetry={() => advance.mutate(step)} />
       )}
       {otherApp.isError && <Banner role="alert" text={t('driver.trip.noApp')} />}
-      <View style={layout.tightRow}>
+      <ActionRow main={stepButton}>
         <IconButton
           tall
           icon={Navigation}
@@ -47,18 +54,10 @@ export function DriverTripScreen({ ride, role }) {
           onPress={() => otherApp.mutate(directionsUrl(ride.quote[stop]))}
         />
         <MessageButton compact ride={ride} />
-        {step && (
-          <Button
-            label={t(`driver.trip.steps.${step}`)}
-            disabled={advance.isPending}
-            style={layout.fill}
-            onPress={() => advance.mutate(step)}
-          />
-        )}
-      </View>
+      </ActionRow>
     </>
   );
-  const callButton = phone && (
+  const callButton = !!phone && (
     <IconButton
       icon={Phone}
       label={t('driver.trip.call')}
@@ -79,7 +78,7 @@ export function DriverTripScreen({ ride, role }) {
       <PersonRow
         person={ride.passenger}
         detail={phone || t('driver.trip.passenger')}
-        trailing={callButton || null}
+        trailing={callButton}
       />
       <RideSummary ride={ride} />
       {canCancel(ride.status, role) && <CancelWithReason ride={ride} />}

@@ -6,15 +6,16 @@ import { ErrorBanner } from '@/components/banner';
 import { Button, IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
-import { layout } from '@/design/layout';
 import { radius, size, tint } from '@/design/tokens';
 import { useFormat } from '@/i18n/format';
+import { ActionRow } from '../ride/action-row';
 import { TripSummary } from '../ride/trip-summary';
 
 /** One request. Once closed it keeps its size, and says why in place of its buttons. */
 export function OfferCard({ offer, closedBecause, leading }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const away = t('driver.offers.away', { distance: format.distance(offer.pickupDistanceKm) });
   return (
     <Card testID="offer" highlighted={leading}>
       <View accessible>
@@ -22,12 +23,7 @@ export function OfferCard({ offer, closedBecause, leading }) {
           {t('rides.approximately', { fare: format.fare(offer) })}
         </Text>
         <Text variant="label" tone="accent">
-          {[
-            t('driver.offers.away', { distance: format.distance(offer.pickupDistanceKm) }),
-            offer.pickupMunicipality,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          {[away, offer.pickupMunicipality].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <TripSummary trip={offer} passengers={offer.passengers} />
@@ -49,9 +45,18 @@ function OfferActions({ offer, leading }) {
   const acceptance = useAcceptOffer(offer);
   const dismissal = useDismissOffer(offer);
   const latest = acceptance.submittedAt > dismissal.submittedAt ? acceptance : dismissal;
+  const acceptButton = (
+    <Button
+      variant={leading ? 'primary' : 'secondary'}
+      label={t('driver.offers.accept')}
+      busy={acceptance.isPending}
+      onPress={acceptance.mutate}
+    />
+  );
   return (
     <>
-      <View style={layout.row}>
+      <ErrorBanner error={latest.error} onRetry={latest.mutate} />
+      <ActionRow main={acceptButton}>
         <IconButton
           tall
           icon={X}
@@ -59,15 +64,7 @@ function OfferActions({ offer, leading }) {
           disabled={latest.isPending}
           onPress={dismissal.mutate}
         />
-        <Button
-          variant={leading ? 'primary' : 'secondary'}
-          label={t('driver.offers.accept')}
-          busy={acceptance.isPending}
-          style={layout.fill}
-          onPress={acceptance.mutate}
-        />
-      </View>
-      <ErrorBanner error={latest.error} onRetry={latest.mutate} />
+      </ActionRow>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { IconCircle } from '@/components/icon';
 import { Text } from '@/components/text';
 import { layout } from '@/design/layout';
 import { colours, size } from '@/design/tokens';
+import { isLargeText } from '@/design/typography';
 
 const TRACK_COLOURS = { true: colours.success, false: colours.hairlineBright };
 
@@ -17,7 +18,7 @@ export function SwitchRow({ icon, label, hint, value, disabled, onChange }) {
         onPress={() => !disabled && onChange(!value)}
         style={[layout.row, layout.fill, styles.label]}
       >
-        <IconCircle icon={icon} tone={value ? 'success' : 'muted'} />
+        {!isLargeText && <IconCircle icon={icon} tone={value ? 'success' : 'muted'} />}
         <View style={layout.fill}>
           <Text variant="strong">{label}</Text>
           {!!hint && (

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { hasReadableChat } from '@/api/chat';
 import { useRepeatRequest } from '@/api/rides';
@@ -9,10 +8,10 @@ import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
-import { layout } from '@/design/layout';
 import { useFormat } from '@/i18n/format';
 import { goBack } from '@/navigation/go-back';
 import { draftTrip } from '@/state/trip-draft';
+import { ActionRow } from './action-row';
 import { openChat } from './message-button';
 import { PersonRow } from './person-row';
 import { RideFrame } from './ride-frame';
@@ -82,10 +81,9 @@ function RepeatActions({ ride, label }) {
   return (
     <>
       <ErrorBanner error={error} />
-      <View style={layout.row}>
+      <ActionRow main={<Button label={label} busy={isPending} onPress={mutate} />}>
         <Button variant="secondary" label={t('common.back')} onPress={goBack} />
-        <Button label={label} busy={isPending} style={layout.fill} onPress={mutate} />
-      </View>
+      </ActionRow>
     </>
   );
 }

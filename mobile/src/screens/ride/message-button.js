@@ -10,12 +10,12 @@ import { useUnreadMessages } from '@/state/chats';
 export const openChat = (ride) => router.push(`/chat/${ride.id}`);
 
 /** Opens the ride's chat, and counts the unread messages. `compact` is a square for beside a button. */
-export function MessageButton({ ride, compact, style }) {
+export function MessageButton({ ride, compact }) {
   const { t } = useTranslation();
   const count = useUnreadMessages(ride.id).length;
   const Control = compact ? IconButton : Button;
   return (
-    <View style={style}>
+    <View>
       <Control
         {...(compact && { tall: true })}
         icon={MessageCircle}

@@ -1,13 +1,12 @@
 import { canCancel } from '@taxi-request/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useCancelRide } from '@/api/rides';
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
-import { layout } from '@/design/layout';
 import { useFormat } from '@/i18n/format';
+import { ActionRow } from './action-row';
 import { MessageButton } from './message-button';
 import { RideFrame } from './ride-frame';
 import { nextStop } from './ride-status';
@@ -26,10 +25,9 @@ export function TripScreen({ ride, role }) {
   const { t } = useTranslation();
   const format = useFormat();
   const footer = (
-    <View style={layout.row}>
+    <ActionRow main={<MessageButton ride={ride} />}>
       {canCancel(ride.status, role) && <CancelButton ride={ride} />}
-      <MessageButton ride={ride} style={layout.fill} />
-    </View>
+    </ActionRow>
   );
   return (
     <RideFrame ride={ride} role={role} subtitle={progressText(t, format, ride)} footer={footer}>
