@@ -25,8 +25,8 @@ export function startApp(t, options) {
 
 /**
  * Opens the app in a browser context of its own, and returns the page. With `session`
- * (`{ token, user }`) it is signed in; without `position`, location is denied. The test fails if
- * the page throws.
+ * (`{ token, user }`) it is signed in; without `position`, location is denied; with
+ * `fakeClock`, `page.clock` can skip time. The test fails if the page throws.
  */
 export async function openPhone(t, server, options = {}) {
   const { session, position, at = '/', language = 'en', viewport = PHONE, textScale = 1 } = options;
@@ -61,6 +61,7 @@ export async function openPhone(t, server, options = {}) {
       fontSizes: { standard: NORMAL_FONT_PX * textScale },
     });
   }
+  if (options.fakeClock) await page.clock.install();
   await page.goto(at);
   return page;
 }

@@ -30,3 +30,18 @@ export async function assertAccessible(page) {
   const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   assert.deepEqual(found, []);
 }
+
+/** Fails on text that is wider than its box or than the screen. */
+export async function assertNoTextRunsOff(page) {
+  const runOff = await page.locator('[dir=auto]').evaluateAll((texts) =>
+    texts
+      .filter((text) => text.checkVisibility())
+      .filter(
+        (text) =>
+          text.getBoundingClientRect().right > innerWidth ||
+          text.scrollWidth > text.clientWidth + 1,
+      )
+      .map((text) => text.textContent),
+  );
+  assert.deepEqual(runOff, []);
+}

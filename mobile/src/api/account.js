@@ -8,9 +8,10 @@ export function useSignIn({ languagePicked }) {
   return useMutation({
     mutationFn: (form) => api.post('/auth/sign-in', form),
     onSuccess(session) {
-      if (!languagePicked) setLanguage(session.user.language);
+      const language = languagePicked ?? session.user.language;
+      setLanguage(language);
       startSession(session);
-      if (languagePicked) saveProfile({ language: languagePicked });
+      if (language !== session.user.language) saveProfile({ language });
     },
   });
 }

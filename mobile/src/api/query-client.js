@@ -1,5 +1,5 @@
 import { QueryClient, focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { watchAppInFront } from '@/state/app-in-front';
 import { useConnection } from '@/state/connection';
 import { onSessionEnd } from '@/state/session';
 
@@ -14,5 +14,5 @@ export const queryClient = new QueryClient({
 });
 
 useConnection.subscribe(({ offline }) => onlineManager.setOnline(!offline));
-AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+watchAppInFront((isInFront) => focusManager.setFocused(isInFront));
 onSessionEnd(() => queryClient.clear());

@@ -1,13 +1,19 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
-import { colours, radius, shadow, space } from '@/design/tokens';
+import { colours, radius, shadow, space, tint } from '@/design/tokens';
 import { isLargeText } from '@/design/typography';
 import { useBottomClearance } from '@/navigation/bottom-clearance';
 import { TripMap } from './map/trip-map';
 
 const LARGE_TEXT_MAP_SHARE = 0.3;
+
+// Keeps the status bar and the overlay legible on a busy map.
+const TOP_FADE = [tint('page', 0.95), tint('page', 0.7), tint('page', 0)];
+// Shows that the panel goes on under its footer.
+const BOTTOM_FADE = [tint('surface', 0), colours.surface];
 
 /**
  * A fixed map with a panel under it. `map` holds TripMap's props, `overlay` floats at the map's
@@ -24,6 +30,10 @@ export function MapScreen({ map, overlay, footer, mapShare = 0.4, steadyMap, chi
     <View style={layout.fill}>
       <View style={[!steadyMap && layout.fill, { minHeight }]}>
         <TripMap {...map} covered={{ top: overlayHeight, bottom: radius.lg }} />
+        <LinearGradient
+          colors={TOP_FADE}
+          style={[styles.fade, { height: overlayHeight + space.lg }]}
+        />
         <View
           onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
           style={[styles.overlay, { paddingTop: insets.top + space.sm }]}
@@ -39,7 +49,12 @@ export function MapScreen({ map, overlay, footer, mapShare = 0.4, steadyMap, chi
         >
           {children}
         </ScrollView>
-        {footer && <View style={[styles.footer, clearance]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, clearance]}>
+            <LinearGradient colors={BOTTOM_FADE} style={[styles.fade, styles.footerFade]} />
+            {footer}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -69,8 +84,8 @@ const styles = StyleSheet.create({
   footer: {
     gap: space.xs,
     paddingHorizontal: space.gutter,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderColor: colours.hairline,
+    paddingTop: space.xs,
   },
+  fade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  footerFade: { top: -space.gutter, height: space.gutter },
 });

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { gradients, space } from '@/design/tokens';
 import { useBottomClearance } from '@/navigation/bottom-clearance';
@@ -15,9 +15,11 @@ import { Heading, Text } from './text';
  */
 export function Screen({ title, subtitle, back, onBack, action, footer, scroll = true, children }) {
   const insets = useSafeAreaInsets();
+  // The connection banner pushes the screen down, which the keyboard's offset must allow for.
+  const { y: top } = useSafeAreaFrame();
   const clearance = { paddingBottom: useBottomClearance() };
   const heading = (
-    <View style={back && layout.fill}>
+    <View style={back ? layout.fill : styles.heading}>
       <Heading level={1} variant={back ? 'title' : 'display'}>
         {title}
       </Heading>
@@ -46,10 +48,14 @@ export function Screen({ title, subtitle, back, onBack, action, footer, scroll =
 
   return (
     <LinearGradient colors={gradients.page} style={[layout.fill, { paddingTop: insets.top }]}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={layout.fill}>
         {back && topBar}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={contentStyle}
+          >
             {content}
           </ScrollView>
         ) : (
@@ -63,6 +69,7 @@ export function Screen({ title, subtitle, back, onBack, action, footer, scroll =
 
 const styles = StyleSheet.create({
   topBar: { justifyContent: 'space-between', paddingVertical: space.sm },
+  heading: { gap: space.xxs },
   gutters: { paddingHorizontal: space.gutter },
   footer: { gap: space.xs, paddingTop: space.sm },
 });

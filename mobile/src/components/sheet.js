@@ -11,6 +11,7 @@ import { Heading } from './text';
 export function Sheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const clearance = { paddingBottom: insets.bottom + space.md };
   return (
     <Modal
       transparent
@@ -27,7 +28,7 @@ export function Sheet({ title, onClose, footer, children }) {
           onPress={onClose}
           style={[styles.backdrop, { minHeight: insets.top + space.gutter }]}
         />
-        <View style={[styles.panel, { paddingBottom: insets.bottom + space.md }]}>
+        <View style={styles.panel}>
           <View style={[layout.row, styles.header]}>
             <Heading style={layout.fill}>{title}</Heading>
             <IconButton plain icon={X} label={t('common.close')} onPress={onClose} />
@@ -35,11 +36,11 @@ export function Sheet({ title, onClose, footer, children }) {
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.stack, styles.content]}
+            contentContainerStyle={[layout.stack, styles.content, !footer && clearance]}
           >
             {children}
           </ScrollView>
-          {footer && <View style={[layout.tightStack, styles.footer]}>{footer}</View>}
+          {footer && <View style={[layout.tightStack, styles.footer, clearance]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>

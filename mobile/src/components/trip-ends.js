@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { colours, radius } from '@/design/tokens';
-import { placeName } from '@/i18n/place-text';
+import { placeName, placeWhereabouts } from '@/i18n/place-text';
 import { Text } from './text';
 
 export const TRIP_ENDS = ['pickup', 'destination'];
@@ -14,7 +14,7 @@ export function TripEnds({ trip, detailed }) {
     <View style={layout.tightStack}>
       {TRIP_ENDS.map((end) => {
         const name = placeName(t, trip[end]);
-        const { address } = trip[end];
+        const whereabouts = placeWhereabouts(trip[end]);
         return (
           <View key={end} accessible style={layout.row}>
             <EndMark end={end} />
@@ -22,9 +22,9 @@ export function TripEnds({ trip, detailed }) {
               <Text variant="strong" accessibilityHint={t(`common.ends.${end}`)}>
                 {name}
               </Text>
-              {detailed && !!address && address !== name && (
+              {detailed && !!whereabouts && (
                 <Text variant="caption" tone="muted">
-                  {address}
+                  {whereabouts}
                 </Text>
               )}
             </View>

@@ -4,7 +4,7 @@ export const colours = {
   raised: '#121A2B',
   // Nearly opaque, because Android does not blur what lies behind.
   glass: 'rgba(17, 25, 43, 0.92)',
-  wash: 'rgba(255, 255, 255, 0.05)',
+  wash: 'rgba(147, 177, 255, 0.08)',
   scrim: 'rgba(3, 6, 12, 0.72)',
   hairline: 'rgba(147, 177, 255, 0.18)',
   hairlineBright: 'rgba(112, 146, 255, 0.42)',

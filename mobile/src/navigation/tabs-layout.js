@@ -5,13 +5,14 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useUser } from '@/state/session';
 import { UnderTabBar } from './bottom-clearance';
 import { TabBar } from './tab-bar';
 
 // Off by default on the web, where the tabs behind would stay within reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export function TabsLayout() {
   const { t } = useTranslation();

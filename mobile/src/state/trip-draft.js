@@ -1,6 +1,5 @@
 import { LIMITS } from '@taxi-request/common';
-import { create } from 'zustand';
-import { onSessionEnd } from './session';
+import { createUserStore } from './user-store';
 
 const NO_TRIP = {
   pickup: null,
@@ -11,7 +10,7 @@ const NO_TRIP = {
 };
 
 /** The trip that the passenger is putting together. An end is a place, or a bare `{ lat, lng }`. */
-export const useTripDraft = create(() => NO_TRIP);
+export const useTripDraft = createUserStore(NO_TRIP);
 
 /** Sets any of `pickup`, `destination`, `passengers` and `note`. */
 export const draftTrip = (changes) =>
@@ -29,5 +28,3 @@ export function swapEnds() {
 export const hasBothEnds = ({ pickup, destination }) => Boolean(pickup && destination);
 
 export const clearTrip = () => useTripDraft.setState(NO_TRIP);
-
-onSessionEnd(clearTrip);

@@ -1,6 +1,12 @@
 // Bodies for the stand-in backend. Each goes through the API's schema, so that it cannot drift.
 import { encode } from '@googlemaps/polyline-codec';
-import { configSchema, placeSchema, quoteSchema, userSchema } from '@taxi-request/common';
+import {
+  configSchema,
+  favouriteSchema,
+  placeSchema,
+  quoteSchema,
+  userSchema,
+} from '@taxi-request/common';
 
 export const anId = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
@@ -108,5 +114,15 @@ export const aQuote = (changes) =>
     preview: false,
     createdAt: '2027-01-14T10:00:00.000Z',
     expiresAt: '2027-01-14T10:10:00.000Z',
+    ...changes,
+  });
+
+export const aFavourite = (changes) =>
+  favouriteSchema.parse({
+    id: anId(3),
+    userId: anId(1),
+    label: 'Our hotel',
+    place: HOTEL,
+    createdAt: '2027-01-14T10:00:00.000Z',
     ...changes,
   });

@@ -24,7 +24,7 @@ export function routeLines({ routePolyline, estimatedLegs }) {
       points: [from, to],
       ...STROKES.estimated,
     })),
-  ];
+  ].filter((line) => line.points.length > 1);
 }
 
 /** `{ south, west, north, east }` around the points, or null when there are none. */

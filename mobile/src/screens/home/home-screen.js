@@ -10,6 +10,7 @@ import { LocationNotice } from '@/location/location-notice';
 import { useDevicePosition } from '@/location/use-device-position';
 import { useOpeningFocus } from '@/location/use-opening-focus';
 import { draftTrip, followDevice, hasBothEnds, useTripDraft } from '@/state/trip-draft';
+import { ActiveRideBanner } from '../ride/active-ride-banner';
 import { EndFields } from './end-fields';
 import { FavouriteChips } from './favourite-chips';
 
@@ -25,7 +26,7 @@ export function HomeScreen() {
   // Only while Home is in front: a late position must not move the pickup of a quote.
   useEffect(() => {
     if (isFocused && position.data) followDevice(position.data);
-  }, [isFocused, position.data, draft.pickupFollowsDevice, pickup]);
+  }, [isFocused, position.data, pickup]);
 
   const pickUpHere = () => {
     draftTrip({ pickup: null, pickupFollowsDevice: true });
@@ -53,6 +54,7 @@ export function HomeScreen() {
         isComplete && <Button label={t('places.seeFare')} onPress={() => router.push('/quote')} />
       }
     >
+      <ActiveRideBanner />
       <Heading level={1} variant="display">
         {t('places.whereTo')}
       </Heading>

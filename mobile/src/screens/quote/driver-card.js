@@ -6,7 +6,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { colours, radius, space } from '@/design/tokens';
 import { formatsFor } from '@/i18n/format';
-import { placeName } from '@/i18n/place-text';
+import { placeName, placeWhereabouts } from '@/i18n/place-text';
 import { tariffSummary } from './tariff-text';
 
 const SPANISH = 'es';
@@ -41,7 +41,7 @@ export function DriverCard({ quote, onClose }) {
           style={styles.card}
         >
           <Part caption={es('quote.driverCard.takeMeTo')} variant="poster" value={name}>
-            {destination.address !== name && destination.address}
+            {placeWhereabouts(destination)}
           </Part>
           <View style={styles.rule} />
           <Part
@@ -57,7 +57,7 @@ export function DriverCard({ quote, onClose }) {
             variant="display"
             value={formatsFor(SPANISH).fare(quote)}
           >
-            {!isFixed && es('quote.driverCard.meterDecides')}
+            {!isFixed && es('quote.meterNote')}
           </Part>
         </View>
       </Screen>

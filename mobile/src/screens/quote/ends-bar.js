@@ -14,29 +14,31 @@ import { swapEnds } from '@/state/trip-draft';
 import { searchFor } from '../search/search-for';
 
 /** The trip's two ends, over the map. Tapping one changes it. */
-export function EndsBar({ ends }) {
+export function EndsBar({ ends, disabled }) {
   const { t } = useTranslation();
   return (
     <Card floating style={styles.bar}>
-      <End end="pickup" place={ends.pickup} />
+      <End end="pickup" place={ends.pickup} disabled={disabled} />
       <IconButton
         plain
         icon={ArrowRightLeft}
         tone="soft"
         label={t('quote.swap')}
+        disabled={disabled}
         onPress={swapEnds}
       />
-      <End end="destination" place={ends.destination} />
+      <End end="destination" place={ends.destination} disabled={disabled} />
     </Card>
   );
 }
 
-function End({ end, place }) {
+function End({ end, place, disabled }) {
   const { t } = useTranslation();
   const name = placeName(t, useNamedPlace(place));
   return (
     <Touchable
       aria-label={`${t(`common.ends.${end}`)}: ${name}`}
+      disabled={disabled}
       onPress={() => searchFor(end)}
       style={[layout.fill, layout.tightRow]}
     >

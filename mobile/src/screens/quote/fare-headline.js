@@ -13,12 +13,12 @@ import { tariffSummary } from './tariff-text';
 const TARIFF_ICONS = { day: Sun, night: Moon, weekend_night: Moon, fixed: BadgeCheck };
 
 /** The range, large, over the tariff's name. `faded` while it is not the current price. */
-export function FareHeadline({ quote, faded, testID }) {
+export function FareHeadline({ quote, faded, trailing, testID }) {
   const { t } = useTranslation();
   const format = useFormat();
   const tone = faded ? 'muted' : 'accent';
   return (
-    <View accessible aria-live="polite">
+    <View aria-live="polite">
       <Text variant="fare" tone={faded ? 'muted' : 'text'} testID={testID}>
         {format.fare(quote)}
       </Text>
@@ -27,6 +27,7 @@ export function FareHeadline({ quote, faded, testID }) {
         <Text variant="strong" tone={tone} style={layout.shrink}>
           {tariffSummary(t, quote)}
         </Text>
+        {trailing}
       </View>
     </View>
   );

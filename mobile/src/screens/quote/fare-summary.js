@@ -1,10 +1,13 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/banner';
+import { Icon } from '@/components/icon';
 import { MetricRow, MetricTile } from '@/components/metric-tile';
 import { StatusPill } from '@/components/status-pill';
 import { Heading, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { layout } from '@/design/layout';
 import { colours, radius, space } from '@/design/tokens';
 import { errorText } from '@/i18n/error-text';
@@ -12,7 +15,7 @@ import { useFormat } from '@/i18n/format';
 import { FareHeadline } from './fare-headline';
 
 /** What the passenger must see at a glance. */
-export function FareSummary({ query, isExpired }) {
+export function FareSummary({ query, isExpired, onExplain }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { data: quote, error, isFetching, refetch } = query;
@@ -34,10 +37,17 @@ export function FareSummary({ query, isExpired }) {
             {isFixed ? t('quote.fixedFare') : t('quote.approximateFare')}
           </Heading>
           {quote.notices.includes('sample_map') && (
-            <StatusPill tone="warning" label={t('quote.sampleMap')} style={styles.pill} />
+            <StatusPill tone="warning" label={t('quote.notices.sample_map')} style={styles.pill} />
           )}
         </View>
-        <FareHeadline quote={quote} faded={isExpired || isFetching} testID="fare" />
+        <Touchable accessibilityHint={t('quote.breakdown.title')} onPress={onExplain}>
+          <FareHeadline
+            quote={quote}
+            faded={isExpired || isFetching}
+            trailing={<Icon icon={ChevronRight} tone="muted" size="sm" />}
+            testID="fare"
+          />
+        </Touchable>
       </View>
       <MetricRow>
         <MetricTile

@@ -49,7 +49,9 @@ export function OtherTimeSheet({ quote, draft: { pickup, destination, passengers
 
 const styles = StyleSheet.create({
   result: {
-    minHeight: 104,
+    // Room for a tariff's name on two lines, so that the hours do not move under the finger.
+    minHeight: 124,
+    justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.md,

@@ -11,7 +11,7 @@ import { layout } from '@/design/layout';
 import { space } from '@/design/tokens';
 import { useFormat } from '@/i18n/format';
 
-const PLAIN_WARNINGS = ['stand_in_tariff', 'tariff_past_end', 'sample_map'];
+const PLAIN_WARNINGS = ['stand_in_tariff', 'tariff_past_end'];
 
 /** Each is `{ icon, text, warns? }`, the most important first. */
 function listNotices(t, format, quote) {
@@ -19,12 +19,6 @@ function listNotices(t, format, quote) {
   const has = (notice) => notices.includes(notice);
   const warning = (icon, text) => ({ icon, text, warns: true });
   const longestLeg = Math.max(0, ...estimatedLegs.map((leg) => leg.metres));
-  const routeText = [
-    via.length > 0 && t('quote.via', { roads: via.join(', ') }),
-    has('tolls_may_apply') && t('quote.notices.tolls_may_apply'),
-  ]
-    .filter(Boolean)
-    .join(' ');
 
   return [
     {
@@ -32,6 +26,7 @@ function listNotices(t, format, quote) {
       text: breakdown.fixedFare === null ? t('quote.meterNote') : t('quote.fixedNote'),
     },
     has('toll_road') && warning(Coins, t('quote.notices.toll_road')),
+    has('tolls_may_apply') && { icon: Coins, text: t('quote.notices.tolls_may_apply') },
     nextTariff &&
       warning(
         Clock,
@@ -41,7 +36,7 @@ function listNotices(t, format, quote) {
           fare: format.fare(nextTariff),
         }),
       ),
-    routeText && { icon: Route, text: routeText },
+    via.length > 0 && { icon: Route, text: t('quote.via', { roads: via.join(', ') }) },
     has('estimated_leg') &&
       warning(
         Info,

@@ -31,6 +31,9 @@ export function useSendRequest({ query, isExpired, draft }) {
     },
   });
 
+  // A failure belongs to the trip that was tried, and its Retry must not send another.
+  useEffect(() => reset(), [reset, draft]);
+
   // Not sooner, or the screen would go blank while it slides away.
   useEffect(
     () => () => {

@@ -1,0 +1,98 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Platform, StyleSheet } from 'react-native';
+import { AppProviders } from '@/navigation/app-providers';
+import { fakeApi } from '@/testing/fake-api';
+import { fitToCoordinates } from '@/testing/fake-maps';
+import { AIRPORT, HOTEL, aQuote } from '@/testing/fixtures';
+import { TripMap } from '../trip-map';
+
+const FRAME = { nativeEvent: { layout: { width: 390, height: 400 } } };
+const ROAD_END = { lat: 36.71, lng: -4.43 };
+const route = aQuote({
+  estimatedLegs: [{ end: 'destination', metres: 1500, from: ROAD_END, to: HOTEL }],
+});
+
+const tripMap = (props) => (
+  <TripMap route={route} pickup={AIRPORT} destination={HOTEL} {...props} />
+);
+const coordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+async function renderMap(props) {
+  fakeApi();
+  render(tripMap(props), { wrapper: AppProviders });
+  await screen.findByText('© OpenStreetMap contributors');
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  fitToCoordinates.mockClear();
+  delete Constants.expoConfig.extra.hasGoogleMapsKey;
+});
+
+test('the native map shows the backend’s tiles, the road, and an estimated leg dashed', async () => {
+  await renderMap();
+
+  expect(screen.getByTestId('native-tiles').props).toMatchObject({
+    urlTemplate: 'http://127.0.0.1:3000/tiles/{z}/{x}/{y}.png',
+    shouldReplaceMapContent: true,
+  });
+  const [, road, leg] = screen.getAllByTestId('native-line').map((line) => line.props);
+  expect(road.coordinates.at(-1)).toEqual(coordinate(ROAD_END));
+  expect(road.lineDashPattern).toBeUndefined();
+  expect(leg.coordinates).toEqual([ROAD_END, HOTEL].map(coordinate));
+  expect(leg.lineDashPattern).toBeDefined();
+});
+
+test('it fits the route clear of what covers it, and a moving taxi does not undo a pan', async () => {
+  const covered = { top: 64, bottom: 22 };
+  await renderMap({ covered });
+  fireEvent(screen.getByTestId('native-map'), 'layout', FRAME);
+  expect(fitToCoordinates).not.toHaveBeenCalled();
+
+  fireEvent(screen.getByTestId('native-map'), 'mapReady');
+  screen.rerender(tripMap({ covered, taxi: ROAD_END }));
+
+  expect(fitToCoordinates).toHaveBeenCalledTimes(1);
+  const [corners, { edgePadding }] = fitToCoordinates.mock.calls[0];
+  expect(corners).toEqual([AIRPORT, HOTEL].map(coordinate));
+  expect(edgePadding.top).toBeGreaterThan(covered.top);
+  expect(edgePadding.bottom).toBeGreaterThan(covered.bottom);
+});
+
+test('a dragged pin reports its end and its new place', async () => {
+  const onMovePin = jest.fn();
+  await renderMap({ onMovePin, taxi: ROAD_END });
+
+  fireEvent(screen.getByLabelText('Pickup'), 'dragEnd', {
+    nativeEvent: { coordinate: coordinate(ROAD_END) },
+  });
+
+  expect(onMovePin).toHaveBeenCalledWith('pickup', ROAD_END);
+  expect(screen.getByLabelText('Taxi').props.draggable).toBe(false);
+});
+
+describe('on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+
+  test('with a Google key, the native map draws nothing of its own', async () => {
+    Constants.expoConfig.extra.hasGoogleMapsKey = true;
+    await renderMap();
+    expect(screen.getByTestId('native-map').props.mapType).toBe('none');
+  });
+
+  test('with no key, the route is sketched and the native map is never mounted', async () => {
+    await renderMap();
+    fireEvent(screen.getByTestId('route-sketch'), 'layout', FRAME);
+
+    expect(screen.queryByTestId('native-map')).toBeNull();
+    const [pickup, destination] = ['pickup', 'destination'].map((end) =>
+      StyleSheet.flatten(screen.getByTestId(`sketch-${end}`).props.style),
+    );
+    // The hotel lies north-east of the airport, and the trip is wider than it is tall.
+    expect(pickup.left).toBeGreaterThan(0);
+    expect(pickup.left + destination.left).toBeCloseTo(390);
+    expect(destination.left - pickup.left).toBeGreaterThan(pickup.top - destination.top);
+    expect(destination.top).toBeLessThan(pickup.top);
+  });
+});
