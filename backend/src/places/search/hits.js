@@ -3,16 +3,19 @@ import { SCORE_SPREAD } from './costs.js';
 /** The best `{ index, place, house, score }` so far, best first, each place once. */
 export class Hits {
   #capacity;
+  #isHidden;
   list = [];
 
   /** The score that a further place must beat. */
   threshold = -Infinity;
 
-  constructor(capacity) {
+  constructor(capacity, isHidden) {
+    this.#isHidden = isHidden;
     this.#capacity = capacity;
   }
 
   add(hit) {
+    if (this.#isHidden(hit)) return;
     const earlier = this.list.find(
       ({ index, place }) => place === hit.place && index === hit.index,
     );

@@ -1,6 +1,7 @@
 import { CATEGORIES, CATEGORY } from '../categories.js';
 import { findWord } from '../word-index/trie.js';
 import { ELSEWHERE, NAME, READING } from './costs.js';
+import { maskWhere } from './word-marks.js';
 
 const isSettlement = (category) => CATEGORIES[category].family === 'settlement';
 
@@ -20,18 +21,14 @@ export class Kinds {
     );
   }
 
-  startQuery(wordCount) {
+  startQuery(words) {
     const marks = this.#marks;
     this.#masks = this.#wordsOf.map((own) =>
       own.reduce((mask, word) => mask | marks.masks[word], 0),
     );
-    this.#askedFor = 0;
-    for (let typed = 0; typed < wordCount; typed++) {
-      const isKindWord = this.#kindWords.some(
-        (word) => marks.costOf(typed, word) <= READING.synonym,
-      );
-      if (isKindWord) this.#askedFor |= 1 << typed;
-    }
+    this.#askedFor = maskWhere(words, (_, typed) =>
+      this.#kindWords.some((word) => marks.costOf(typed, word) <= READING.synonym),
+    );
   }
 
   /** One bit for each typed word that describes a category. */

@@ -27,8 +27,11 @@ export function createSearch(mapIndex, { describe, reverse, municipalities }) {
     }
     const { isServed, hiddenPlaces, findAirports, airportOf } = preparedRecords.get(records);
     const { parts, province } = parseQuery(text);
-    const bias = createBias({ isServed, hiddenPlaces, mapIndex, near, province });
-    const hits = new Hits(limit + SPARE_HITS);
+    const bias = createBias({ isServed, near, province });
+    const hits = new Hits(
+      limit + SPARE_HITS,
+      ({ index, place }) => index === mapIndex && hiddenPlaces.has(place),
+    );
     for (const wording of wordingsOf(parts, mapIndex)) {
       findAirports(wording, { bias, hits });
       findOnMap(wording, { bias, hits });

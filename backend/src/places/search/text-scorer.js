@@ -2,12 +2,12 @@ import { CATEGORIES } from '../categories.js';
 import { findHouse } from '../houses.js';
 import { WEIGHTS } from '../text/vocabulary.js';
 import { END_OF_NAME } from '../word-index/build-word-index.js';
-import { BONUS, NAME } from './costs.js';
+import { BONUS, NAME, READING } from './costs.js';
 import { Kinds } from './kinds.js';
 import { matchName, untypedCost } from './match-name.js';
 import { Surroundings } from './surroundings.js';
 import { NO_LOCALITY, TypedWord } from './typed-word.js';
-import { WordMarks } from './word-marks.js';
+import { maskWhere, WordMarks } from './word-marks.js';
 
 const IS_STREET = CATEGORIES.map(({ kind }) => kind === 'street');
 
@@ -23,6 +23,9 @@ export class TextScorer {
   #words;
   #readings;
   #absent;
+  #distinctive;
+  /** The distinctive words that are, just as typed, part of some locality's name. */
+  #mayLocate;
 
   /** The least that the words marked absent cost any place. */
   leastCostOfAbsentWords = 0;
@@ -37,10 +40,15 @@ export class TextScorer {
   startQuery(words, readings) {
     this.#marks.mark(readings);
     this.#surroundings.forget();
-    this.#kinds.startQuery(words.length);
+    this.#kinds.startQuery(words);
     this.#words = words.map((word) => new TypedWord(word));
     this.#readings = readings;
+    this.#distinctive = maskWhere(this.#words, ({ weight }) => weight === WEIGHTS.distinctive);
+    this.#mayLocate =
+      this.#distinctive &
+      maskWhere(readings, (ranges) => this.#surroundings.leastReading(ranges) <= READING.synonym);
     this.#absent = 0;
+
     this.leastCostOfAbsentWords = 0;
   }
 
@@ -51,6 +59,25 @@ export class TextScorer {
     if (word.houseCode || this.#kinds.describesAny(typed)) return;
     const asLocality = this.#surroundings.leastReading(this.#readings[typed]);
     this.leastCostOfAbsentWords += Math.min(word.missingCost(true), asLocality);
+  }
+
+  get hasAbsentWords() {
+    return (this.#absent & this.#distinctive) !== 0;
+  }
+
+  get mayAbsentWordsLocate() {
+    return (this.#absent & this.#distinctive & ~this.#mayLocate) === 0;
+  }
+
+  /** Whether some distinctive word, other than `typed`, names a locality of the zone. */
+  isLocated(zone, typed) {
+    const others = this.#mayLocate & ~(1 << typed);
+    return others !== 0 && (this.#surroundings.maskOf(zone) & others) !== 0;
+  }
+
+  isLocatedByAbsentWords(zone) {
+    const needed = this.#absent & this.#distinctive;
+    return (this.#surroundings.maskOf(zone) & needed) === needed;
   }
 
   /** `{ cost, house }` for the best of a place's names; null when none costs less than `limit`. */

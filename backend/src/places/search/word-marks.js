@@ -2,6 +2,10 @@ import { MAX_QUERY_WORDS } from './wordings.js';
 
 const STEPS_PER_POINT = 10;
 
+/** One bit for each item of a list, one to a typed word, that passes a test. */
+export const maskWhere = (items, test) =>
+  items.reduce((mask, item, typed) => (test(item, typed) ? mask | (1 << typed) : mask), 0);
+
 /**
  * Notes against each word of the dictionary which typed words may stand for it, and at what cost,
  * so that scoring a name takes no searching. One is reused for every query.

@@ -45,8 +45,11 @@ export function buildWordIndex({ places, localities, zones }) {
   for (const zone of zones) zonePacker.add(zone);
   const [zoneStarts, zoneLocalities] = zonePacker.toArrays();
   const column = (Type, valueOf) => columnOf(Type, places, valueOf);
+  const placeZones = column(Uint32Array, ({ zone }) => zone);
   return {
     ...buildTrie(words),
+    // Beside the postings, so that a long list is sifted by zone without jumping about in memory.
+    postingZones: postings.map((place) => placeZones[place]),
     ...{ wordWeights, postingStarts, postings, placeStarts, placeWords },
     ...{ localityStarts, localityWords, zoneStarts, zoneLocalities },
 
@@ -58,7 +61,7 @@ export function buildWordIndex({ places, localities, zones }) {
     categories: column(Uint8Array, ({ category }) => category.id),
     importances: column(Uint8Array, ({ importance }) => importance * IMPORTANCE_STEPS),
     municipalities: column(Uint32Array, ({ municipality }) => municipality),
-    zones: column(Uint32Array, ({ zone }) => zone),
+    zones: placeZones,
     latE7: column(Int32Array, ({ lat }) => Math.round(lat * 1e7)),
     lngE7: column(Int32Array, ({ lng }) => Math.round(lng * 1e7)),
   };
