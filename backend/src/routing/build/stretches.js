@@ -7,7 +7,8 @@ import { angleBetween, firstPointOf, headingsAlong, lastPointOf } from './shapes
  * - `profile`, `limitKmh`, `metres`, `hasSignal`, and its surroundings;
  * - `bendRadians`: its bends, left and right added up;
  * - `turnInRadians`, `turnOutRadians`: the gentlest turn by which it can be entered, and left;
- * - `meeting`: whether a 'greater', 'equal' or 'lesser' road has to be met at its end, else null.
+ * - `meeting`: whether a 'greater', 'equal' or 'lesser' road has to be met at its end, else null;
+ * - `isCrossroads`: whether four or more roads meet there.
  */
 export function forEachStretch(graph, surroundingsOf, visit) {
   const { heading, bendRadians } = measureShapes(graph);
@@ -40,6 +41,7 @@ export function forEachStretch(graph, surroundingsOf, visit) {
         turnInRadians: gentlestTurn(arc, leadsIn),
         turnOutRadians: gentlestTurn(reverseOf(arc), leadsOut),
         meeting: roadMet(graph, arc),
+        isCrossroads: graph.arcsFrom(graph.headOf(arc)).length > 3,
       });
     }
   }

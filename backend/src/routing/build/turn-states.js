@@ -8,10 +8,13 @@ import { NONE } from '../arcs.js';
 export class TurnStates {
   #arcCount;
   #moves = new Map();
+  #hasMoves;
   #longStates = [];
 
   constructor(arcCount, bannedPaths) {
     this.#arcCount = arcCount;
+    this.#hasMoves = new Uint8Array(arcCount);
+    for (const [first] of bannedPaths) this.#hasMoves[first] = 1;
     // Growing all paths by one arc at a time means that a state's shorter memory already exists.
     let growing = bannedPaths.map((path) => ({ path, state: path[0] }));
     for (let step = 1; growing.length > 0; step++) {
@@ -34,6 +37,7 @@ export class TurnStates {
 
   /** The state after driving on along `arc`, or NONE if that is banned. */
   after(state, arc) {
+    if (state < this.#arcCount && !this.#hasMoves[state]) return arc;
     const own = this.#moves.get(this.#key(state, arc));
     if (state < this.#arcCount) return own ?? arc;
     const inherited = this.after(this.#longStates[state - this.#arcCount].shorter, arc);

@@ -1,9 +1,11 @@
-import FlatQueue from 'flatqueue';
 import { GrowableArray } from '../../map/growable-array.js';
 import { EDGE_SIZE, EdgeLists, PATH, WEIGHT } from './edge-lists.js';
 import { ShortcutFinder } from './shortcut-finder.js';
 
-const PROGRESS_INTERVAL = 1024;
+const BAR_STEP = 0.5;
+const GROWTH_FACTOR = 4;
+// Losing a neighbour may make a vertex cheaper to remove, so it gets looked at again a little sooner.
+const GROWTH_DECAY = 0.85;
 
 /**
  * Builds a contraction hierarchy: vertices are removed one by one, least important first, and
@@ -15,23 +17,20 @@ const PROGRESS_INTERVAL = 1024;
 export function contract(graph, arcCount, onProgress = () => {}) {
   const contraction = new Contraction(graph, arcCount);
   const { vertexCount } = graph;
-  const queue = new FlatQueue(vertexCount, Float64Array, Int32Array);
-  for (let vertex = 0; vertex < vertexCount; vertex++) {
-    queue.push(vertex, contraction.assess(vertex).importance);
-  }
-
   const rank = new Int32Array(vertexCount);
-  for (let removed = 0; removed < vertexCount;) {
-    const vertex = queue.pop();
-    // Its importance may have grown since it was queued.
-    const { importance, shortcuts } = contraction.assess(vertex);
-    if (queue.length > 0 && importance > queue.peekValue()) {
-      queue.push(vertex, importance);
-    } else {
-      contraction.remove(vertex, shortcuts);
-      rank[vertex] = removed++;
-      if (removed % PROGRESS_INTERVAL === 0) onProgress({ done: removed, total: vertexCount });
+  let remaining = rank.map((_, vertex) => vertex);
+  let removed = 0;
+
+  // Sweeping in vertex order under a rising bar, rather than popping a queue, keeps neighbours
+  // together in the processor's cache.
+  for (let bar = BAR_STEP; remaining.length > 0; bar += BAR_STEP) {
+    let kept = 0;
+    for (const vertex of remaining) {
+      if (contraction.removeIfBelow(bar, vertex)) rank[vertex] = removed++;
+      else remaining[kept++] = vertex;
     }
+    remaining = remaining.subarray(0, kept);
+    onProgress({ done: removed, total: vertexCount });
   }
   return { rank, hierarchy: contraction.toHierarchy(rank) };
 }
@@ -42,6 +41,7 @@ class Contraction {
   #incoming;
   #finder;
   #depth;
+  #growth;
   #halves = new GrowableArray(Int32Array);
   #arcsInShortcut = new GrowableArray(Int32Array);
 
@@ -50,15 +50,28 @@ class Contraction {
     this.#outgoing = new EdgeLists(vertexCount, tail);
     this.#incoming = new EdgeLists(vertexCount, head);
     this.#finder = new ShortcutFinder(vertexCount, this.#outgoing, this.#incoming);
+    this.#growth = new Float32Array(vertexCount);
     this.#depth = new Uint16Array(vertexCount);
     for (let edge = 0; edge < tail.length; edge++) {
       if (tail[edge] !== head[edge]) this.#link(tail[edge], head[edge], weight[edge], arc[edge]);
     }
   }
 
-  /** A vertex is unimportant when removing it adds little for what it takes away, and lies low. */
-  assess(vertex) {
+  /**
+   * Removes a vertex, and says so, if its importance is below `bar`. That is how deep in the
+   * hierarchy it lies so far, plus how much its removal would add for what it takes away.
+   */
+  removeIfBelow(bar, vertex) {
+    // The growth found last time saves most of the searches.
+    if (this.#depth[vertex] + this.#growth[vertex] >= bar) return false;
     const shortcuts = this.#finder.find(vertex);
+    this.#growth[vertex] = this.#growthFrom(vertex, shortcuts);
+    if (this.#depth[vertex] + this.#growth[vertex] >= bar) return false;
+    this.#remove(vertex, shortcuts);
+    return true;
+  }
+
+  #growthFrom(vertex, shortcuts) {
     let arcsAdded = 0;
     for (let i = 0; i < shortcuts.length; i += 2) {
       arcsAdded += this.#arcsIn(this.#incoming.data[shortcuts[i] + PATH]);
@@ -66,12 +79,12 @@ class Contraction {
     }
     const edgesRemoved = this.#outgoing.countOf(vertex) + this.#incoming.countOf(vertex);
     const arcsRemoved = this.#arcsAt(vertex, this.#outgoing) + this.#arcsAt(vertex, this.#incoming);
-    const growth = shortcuts.length / 2 / (edgesRemoved + 1) + arcsAdded / (arcsRemoved + 1);
-    return { importance: 2 * growth + this.#depth[vertex], shortcuts };
+    const edgesAdded = shortcuts.length / 2;
+    return GROWTH_FACTOR * (edgesAdded / (edgesRemoved + 1) + arcsAdded / (arcsRemoved + 1));
   }
 
   /** The vertex keeps its own lists, which now lead only to more important vertices. */
-  remove(vertex, shortcuts) {
+  #remove(vertex, shortcuts) {
     const outgoing = this.#outgoing;
     const incoming = this.#incoming;
     this.#detach(vertex, outgoing, incoming);
@@ -119,6 +132,7 @@ class Contraction {
     for (let edge = own.start[vertex]; edge < own.end[vertex]; edge += EDGE_SIZE) {
       const neighbour = own.data[edge];
       neighbours.remove(neighbour, vertex);
+      this.#growth[neighbour] *= GROWTH_DECAY;
       this.#depth[neighbour] = Math.max(this.#depth[neighbour], this.#depth[vertex] + 1);
     }
   }

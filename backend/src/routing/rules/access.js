@@ -14,8 +14,8 @@ const DIRECTED_KEYS = Object.fromEntries(
 const ACCESS_OF_VALUE = new Map(
   Object.entries({
     public: ['yes', 'designated', 'permissive', 'official', 'public', 'psv', 'taxi'],
-    destination: ['destination', 'customers', 'delivery', 'discouraged'],
-    private: ['private', 'permit', 'residents'],
+    destination: ['destination', 'customers', 'delivery', 'discouraged', 'permit'],
+    private: ['private', 'residents'],
     closed: ['no', 'agricultural', 'forestry', 'emergency', 'military', 'bus'],
   }).flatMap(([level, values]) => values.map((value) => [value, ACCESS[level]])),
 );

@@ -8,17 +8,17 @@ import { ACCESS } from './access.js';
 export const ROAD_CLASSES = {
   motorway: { rank: 7, trafficKmh: [112, 100], emptyKmh: [105, 95] },
   trunk: { rank: 6, trafficKmh: [88, 65], emptyKmh: [90, 80] },
-  primary: { rank: 5, trafficKmh: [78, 45], emptyKmh: [75, 60] },
-  secondary: { rank: 4, trafficKmh: [68, 40], emptyKmh: [60, 45] },
-  tertiary: { rank: 3, trafficKmh: [55, 35], emptyKmh: [50, 37] },
-  unclassified: { rank: 2, trafficKmh: [42, 30], emptyKmh: [40, 32] },
+  primary: { rank: 5, trafficKmh: [78, 45], emptyKmh: [80, 65] },
+  secondary: { rank: 4, trafficKmh: [68, 40], emptyKmh: [60, 54] },
+  tertiary: { rank: 3, trafficKmh: [55, 35], emptyKmh: [50, 45] },
+  unclassified: { rank: 2, trafficKmh: [42, 30], emptyKmh: [40, 35] },
   road: { rank: 2, trafficKmh: [35, 25], emptyKmh: [35, 25] },
-  residential: { rank: 1, trafficKmh: [30, 26], emptyKmh: [35, 29] },
+  residential: { rank: 1, trafficKmh: [30, 26], emptyKmh: [35, 31] },
   living_street: { rank: 0, trafficKmh: [15, 15], emptyKmh: [12, 12] },
-  service: { rank: 0, trafficKmh: [20, 17], emptyKmh: [15, 12], access: ACCESS.service },
-  track: { rank: 0, trafficKmh: [20, 15], emptyKmh: [8, 8], access: ACCESS.track },
-  busway: { rank: 2, trafficKmh: [40, 30], emptyKmh: [40, 32], access: ACCESS.closed },
-  pedestrian: { rank: 0, trafficKmh: [10, 10], emptyKmh: [8, 8], access: ACCESS.closed },
+  service: { rank: 0, trafficKmh: [20, 17], emptyKmh: [8, 7], access: ACCESS.service },
+  track: { rank: 0, trafficKmh: [20, 15], emptyKmh: [7, 6], access: ACCESS.track },
+  busway: { rank: 2, trafficKmh: [40, 30], emptyKmh: [40, 35], access: ACCESS.closed },
+  pedestrian: { rank: 0, trafficKmh: [10, 10], emptyKmh: [6, 6], access: ACCESS.closed },
 };
 
 export const MAIN_ROAD_RANK = ROAD_CLASSES.tertiary.rank;

@@ -9,7 +9,10 @@ import { ROAD_CLASSES, kmhIn } from './road-classes.js';
 const weightOf = (seconds) => Math.round(seconds * 10);
 
 const ROUNDABOUT_SHARE = 0.8;
-const MEETING_SECONDS = { greater: 7, equal: 3, lesser: 0.5 };
+const MOST_ABOVE_CLASS_SPEED = 1.5;
+const CROSSROADS_SECONDS = 4.5;
+const CITY_JUNCTION_EXTRA = 0.5;
+const MEETING_SECONDS = { greater: 6, equal: 2, lesser: 0.5 };
 const SECONDS_PER_RADIAN_TURNED = 1.7;
 const GENTLE_TURN_RADIANS = 0.7;
 const APPROACH_KMH = 5;
@@ -34,24 +37,25 @@ export const entryWeight = (access) => weightOf(ENTRY_SECONDS[access]);
 export const approachWeight = (metres) => weightOf(secondsAt(APPROACH_KMH, metres));
 
 function emptyRoadKmh({ profile, limitKmh, builtUp }) {
-  const kmh = Math.min(
-    kmhIn(builtUp, ROAD_CLASSES[profile.className].emptyKmh),
-    limitKmh ?? Infinity,
-    roadwayKmh(profile),
-  );
-  return profile.isRoundabout ? kmh * ROUNDABOUT_SHARE : kmh;
+  const classKmh = kmhIn(builtUp, ROAD_CLASSES[profile.className].emptyKmh);
+  const kmh = limitKmh === null ? classKmh : Math.min(limitKmh, classKmh * MOST_ABOVE_CLASS_SPEED);
+  const share = profile.isRoundabout ? ROUNDABOUT_SHARE : 1;
+  return Math.min(kmh * share, roadwayKmh(profile));
 }
 
 const turnSeconds = (radians) =>
   radians > GENTLE_TURN_RADIANS ? SECONDS_PER_RADIAN_TURNED * radians : 0;
 
-function junctionSeconds({ profile, meeting, turnInRadians, turnOutRadians }) {
-  if (profile.isFastRoad || profile.isRoundabout) return 0;
-  return (MEETING_SECONDS[meeting] ?? 0) + turnSeconds(turnInRadians) + turnSeconds(turnOutRadians);
+function junctionSeconds({ profile, meeting, isCrossroads, turnInRadians, turnOutRadians }) {
+  if (profile.isRoundabout) return 0;
+  const turning = turnSeconds(turnInRadians) + turnSeconds(turnOutRadians);
+  const givingWay = profile.isFastRoad ? 0 : (MEETING_SECONDS[meeting] ?? 0);
+  return turning + givingWay + (isCrossroads ? CROSSROADS_SECONDS : 0);
 }
 
 /** The weight of driving a stretch (see build/stretches.js) from end to end; never zero. */
 export function drivingWeight(stretch) {
-  const seconds = secondsAt(emptyRoadKmh(stretch), stretch.metres) + junctionSeconds(stretch);
-  return Math.max(1, weightOf(seconds));
+  const driving = secondsAt(emptyRoadKmh(stretch), stretch.metres);
+  const waiting = junctionSeconds(stretch) * (1 + CITY_JUNCTION_EXTRA * stretch.cityTraffic);
+  return Math.max(1, weightOf(driving + waiting));
 }
