@@ -42,6 +42,7 @@ const DATABASE_FOLDERS = [
   '__tests__',
   'accounts',
   'chat',
+  'db',
   'drivers',
   'favourites',
   'operator',

@@ -45,7 +45,8 @@ export function createAccounts({ db, clock, sessions, passwordThrottle }) {
       if (!checked) throw wrongCredentials();
       return withUserLocked(db, checked.id, async (trx, user) => {
         const changedMeanwhile = user.passwordHash !== checked.passwordHash;
-        if (changedMeanwhile) throw wrongCredentials();
+        const expired = user.passwordExpiresAt !== null && user.passwordExpiresAt <= clock.now();
+        if (changedMeanwhile || expired) throw wrongCredentials();
         return { token: await sessions.start(user.id, trx), user: presentUser(user) };
       });
     },
@@ -64,7 +65,10 @@ export function createAccounts({ db, clock, sessions, passwordThrottle }) {
       );
       if (!isRight) throw new Refusal('wrong_password', 'The current password is wrong.');
       await assertStrongPassword(newPassword);
-      await updateUser(db, caller.id, { passwordHash: await hashPassword(newPassword) });
+      await updateUser(db, caller.id, {
+        passwordHash: await hashPassword(newPassword),
+        passwordExpiresAt: null,
+      });
       await sessions.endOthers(caller);
     },
   };

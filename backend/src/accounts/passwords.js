@@ -3,8 +3,9 @@ import { promisify } from 'node:util';
 import { LIMITS } from '@taxi-request/common';
 import { Refusal } from '../refusal.js';
 
-// One of OWASP's equivalent scrypt settings: the one that needs only 16 MB for each hash.
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+// The lightest of OWASP's equivalent scrypt settings whose memory, at 32 MB, glibc gives back after each hash.
+const COST = { N: 2 ** 15, r: 8, p: 3 };
+const MAX_MEMORY_BYTES = 2 ** 28;
 const KEY_BYTES = 32;
 const MAX_WAITING_HASHES = 200;
 
@@ -17,9 +18,10 @@ async function deriveKey(password, salt, cost) {
   }
   waitingHashes += 1;
   // Keyboards differ in how they compose an ñ.
-  return runScrypt(password.normalize('NFC'), salt, KEY_BYTES, cost).finally(
-    () => (waitingHashes -= 1),
-  );
+  return runScrypt(password.normalize('NFC'), salt, KEY_BYTES, {
+    ...cost,
+    maxmem: MAX_MEMORY_BYTES,
+  }).finally(() => (waitingHashes -= 1));
 }
 
 /** `scrypt$N$r$p$salt$key`, so that the cost can rise without breaking stored hashes. */

@@ -5,6 +5,7 @@ import {
   signInSchema,
   userSchema,
 } from '@taxi-request/common';
+import { bearerToken } from '../http/access.js';
 import { networkOf } from '../http/network.js';
 import { route } from '../http/route.js';
 import { deleteAccount } from './delete-account.js';
@@ -17,10 +18,12 @@ export function accountRoutes(services) {
       access: 'public',
       body: signInSchema,
       returns: sessionSchema,
-      async handle({ body, ip }) {
-        const network = networkOf(ip);
+      async handle(request) {
+        const network = networkOf(request.ip);
         await rateLimits.spend('signIns', network);
-        return accounts.signIn(body, network);
+        const session = await accounts.signIn(request.body, network);
+        await sessions.endReplaced(session.user, bearerToken(request));
+        return session;
       },
     }),
     route('POST /auth/sign-out', {

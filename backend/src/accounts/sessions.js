@@ -50,6 +50,11 @@ export function createSessions({ db, clock, live }) {
 
     end: ({ tokenHash }) => endWhere((query) => query.where('tokenHash', '=', tokenHash)),
 
+    /** Signing in again from a device ends the session that it had. */
+    endReplaced: ({ id }, oldToken) =>
+      oldToken &&
+      endWhere((query) => query.where('userId', '=', id).where('tokenHash', '=', digest(oldToken))),
+
     endOthers: ({ id, tokenHash }) =>
       endWhere((query) => query.where('userId', '=', id).where('tokenHash', '!=', tokenHash)),
 

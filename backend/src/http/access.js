@@ -6,14 +6,16 @@ export function assertAccess(caller, access) {
   }
 }
 
+export const bearerToken = (request) =>
+  request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+
 /** The hook that sets `request.caller`. It runs before a body is read, and only a public route skips it. */
 export const checkAccess =
   ({ sessions, rateLimits }) =>
   async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
-    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    request.caller = await sessions.identify(token);
+    request.caller = await sessions.identify(bearerToken(request));
     await rateLimits.spend('requests', request.caller.id);
     assertAccess(request.caller, access);
   };

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@taxi-request/common';
 import { forgetAttempts } from '../accounts/password-throttle.js';
 import { hashPassword, randomPassword } from '../accounts/passwords.js';
 import { updateUser } from '../accounts/users.js';
@@ -9,17 +10,22 @@ export function addAccountCommands(program, context) {
     .command('accounts')
     .description('help with signing in')
     .command('reset-password <email>')
-    .description('set a random password, and sign the account out everywhere')
+    .description('set a random password that lasts a day, and sign the account out everywhere')
     .action(async (email) => {
       const user = await findAccount(context.db, email);
       const password = randomPassword();
       const passwordHash = await hashPassword(password);
       await context.db.transaction().execute(async (trx) => {
-        await updateUser(trx, user.id, { passwordHash });
+        await updateUser(trx, user.id, {
+          passwordHash,
+          passwordExpiresAt: context.clock.now() + DAY_MS,
+        });
         await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
         await forgetAttempts(trx, user.email);
         await leaveNotice(trx, 'signed_out', user.id);
       });
-      context.print(`New password: ${password}\nAsk its owner to change it in Settings.`);
+      context.print(
+        `New password: ${password}\nIt lasts 24 hours. Ask its owner to sign in and change it in Settings.`,
+      );
     });
 }

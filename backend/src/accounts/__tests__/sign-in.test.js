@@ -38,7 +38,7 @@ test('neither the password nor the token is stored', async (t) => {
   const { token } = (await signIn(server, NEW_ACCOUNT)).body;
   const stored = JSON.stringify(await dumpDatabase(server.db));
 
-  assert.match(stored, /scrypt\$16384\$8\$5\$/);
+  assert.match(stored, /scrypt\$32768\$8\$3\$/);
   assert.ok(!stored.includes(token) && !stored.includes(PASSWORD));
 });
 
@@ -139,6 +139,16 @@ test('signing out ends that session and its sockets, and no other', async (t) =>
   await assert.rejects(phone.connect(), { code: 'unauthorized' });
   assert.equal(outcome(await tablet.send('GET /me')), '200');
   assert.ok(tabletSocket.connected);
+});
+
+test('signing in again with a token replaces it', async (t) => {
+  const server = await startTestServer(t);
+  const phone = await server.signUp();
+  const renewed = server.client((await phone.call('POST /auth/sign-in', phone)).token);
+  assert.deepEqual([await phone.send('GET /me'), await renewed.send('GET /me')].map(outcome), [
+    '401 unauthorized',
+    '200',
+  ]);
 });
 
 test('a session lasts while it is used, and ends after 30 days without', async (t) => {

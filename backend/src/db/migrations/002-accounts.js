@@ -7,6 +7,8 @@ export async function up({ schema }) {
     .addColumn('id', 'text', (column) => column.primaryKey())
     .addColumn('email', 'text', (column) => column.unique())
     .addColumn('passwordHash', 'text')
+    // Set only for a password that the operator made.
+    .addColumn('passwordExpiresAt', 'bigint')
     .addColumn('role', 'text', required)
     .addColumn('displayName', 'text', required)
     .addColumn('phone', 'text')

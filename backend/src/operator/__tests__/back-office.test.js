@@ -3,7 +3,7 @@ import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
-import { SYSTEM_CANCEL_REASONS } from '@taxi-request/common';
+import { DAY_MS, SYSTEM_CANCEL_REASONS } from '@taxi-request/common';
 import { eventually } from '../../testing/event-log.js';
 import { createTempDir } from '../../testing/temp-dir.js';
 import { newSqliteUrl } from '../../testing/test-database.js';
@@ -93,6 +93,25 @@ test('a reset password signs the account out everywhere', async (t) => {
     await signIn({ email: passenger.email, password }),
   ];
   assert.deepEqual(answers.map(outcome), ['401 unauthorized', '401 invalid_credentials', '200']);
+});
+
+test('a reset password lasts a day, and the one chosen after it for good', async (t) => {
+  const server = await startTestServer(t);
+  const { email } = await server.signUp();
+  const reset = async () =>
+    (await server.operator('accounts', 'reset-password', email)).match(/New password: (\S+)/)[1];
+  const signIn = (password) => server.client().send('POST /auth/sign-in', { email, password });
+
+  const unused = await reset();
+  server.clock.advance(DAY_MS);
+  assert.equal(outcome(await signIn(unused)), '401 invalid_credentials');
+
+  const change = { currentPassword: await reset(), newPassword: 'a password of my own' };
+  await server
+    .client((await signIn(change.currentPassword)).body.token)
+    .call('POST /me/password', change);
+  server.clock.advance(DAY_MS);
+  assert.equal(outcome(await signIn(change.newPassword)), '200');
 });
 
 test('a stuck ride is listed and ended, and its passenger hears it', async (t) => {
