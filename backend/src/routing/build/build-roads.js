@@ -16,6 +16,7 @@ import { surveySurroundings } from './surroundings.js';
 /** Writes the road files into `dir`, and returns counts of what they hold. */
 export function buildRoads(collected, context) {
   const { searchGraph, arcWeight, counts } = writeRoads(collected, context);
+  // Typed arrays put no pressure on the collector, so their memory has to be asked for.
   globalThis.gc?.();
   const { rank, hierarchy } = contract(searchGraph, arcWeight.length, (progress) =>
     context.onProgress?.({ step: 'Finding through routes', ...progress }),

@@ -5,7 +5,8 @@ import { firstPointOf, lastPointOf, positionOf } from './shapes.js';
 const STREET_CLASSES = ['residential', 'living_street', 'unclassified', 'tertiary', 'secondary'];
 const CELL_METRES = 300;
 const CELL_DEGREES = CELL_METRES / METRES_PER_DEGREE;
-const CELLS_PER_ROW = 2 ** 18;
+// 88 degrees of longitude: far wider than Spain, yet cell numbers stay small integers.
+const CELLS_PER_ROW = 2 ** 15;
 // Street length in a block of three by three cells (about 0.65 km²) at which it is all town.
 const BUILT_UP_STREET_METRES = 6000;
 
@@ -50,15 +51,14 @@ function surveyStreets(graph, middleOf) {
     metresInCell.set(cell, (metresInCell.get(cell) ?? 0) + metres);
   }
 
-  const metresInBlock = new Map();
-  for (const [cell, metres] of metresInCell) {
-    for (const row of [cell - CELLS_PER_ROW, cell, cell + CELLS_PER_ROW]) {
-      for (const block of [row - 1, row, row + 1]) {
-        metresInBlock.set(block, (metresInBlock.get(block) ?? 0) + metres);
-      }
+  return (point) => {
+    const cell = cellOf(point);
+    let metres = 0;
+    for (let row = cell - CELLS_PER_ROW; row <= cell + CELLS_PER_ROW; row += CELLS_PER_ROW) {
+      for (let near = row - 1; near <= row + 1; near++) metres += metresInCell.get(near) ?? 0;
     }
-  }
-  return (point) => Math.min(1, (metresInBlock.get(cellOf(point)) ?? 0) / BUILT_UP_STREET_METRES);
+    return Math.min(1, metres / BUILT_UP_STREET_METRES);
+  };
 }
 
 /** A town is a disc that holds its people. Its effect is full inside, and gone at twice the radius. */

@@ -103,9 +103,8 @@ class Contraction {
     const lists = [this.#outgoing, this.#incoming];
     const bounds = new Int32Array(2 * rank.length + 1);
     rank.forEach((ranked, vertex) => {
-      lists.forEach(
-        (list, side) => (bounds[2 * ranked + side + 1] = list.countOf(vertex) * EDGE_SIZE),
-      );
+      bounds[2 * ranked + 1] = this.#outgoing.countOf(vertex) * EDGE_SIZE;
+      bounds[2 * ranked + 2] = this.#incoming.countOf(vertex) * EDGE_SIZE;
     });
     for (let i = 1; i < bounds.length; i++) bounds[i] += bounds[i - 1];
 

@@ -44,26 +44,22 @@ function cruisingKmh(stretch) {
   return Math.min(
     kmhIn(builtUp, ROAD_CLASSES[profile.className].trafficKmh),
     (limitKmh ?? Infinity) * SHARE_OF_LIMIT,
-    profile.isLink ? LINK_KMH : Infinity,
+    profile.isLink && limitKmh === null ? LINK_KMH : Infinity,
     roadwayKmh(profile),
     bendKmh(stretch),
   );
 }
 
-/** The longest of three estimates of the same waits, so that a map with more detail is no slower. */
-function waitingSeconds({ metres, builtUp, cityTraffic, hasSignal, meeting }) {
+/** The longest of several estimates of the same waits, so that a map with more detail is no slower. */
+function waitingSeconds({ profile, metres, builtUp, cityTraffic, hasSignal, meeting }, driving) {
+  const signal = hasSignal ? SIGNAL_SECONDS : 0;
+  if (profile.isFastRoad) return Math.max(signal, driving * CITY_MOTORWAY_SLOWDOWN * cityTraffic);
   const perKm = TOWN_WAIT_SECONDS_PER_KM * builtUp + CITY_WAIT_SECONDS_PER_KM * cityTraffic;
-  return Math.max(
-    hasSignal ? SIGNAL_SECONDS : 0,
-    MEETING_SECONDS[meeting] ?? 0,
-    (perKm * metres) / 1000,
-  );
+  return Math.max(signal, MEETING_SECONDS[meeting] ?? 0, (perKm * metres) / 1000);
 }
 
 /** Seconds to drive a stretch (see build/stretches.js) and clear the junction at its end. */
 export function journeySeconds(stretch) {
   const driving = secondsAt(cruisingKmh(stretch), stretch.metres);
-  return stretch.profile.isFastRoad
-    ? driving * (1 + CITY_MOTORWAY_SLOWDOWN * stretch.cityTraffic)
-    : driving + waitingSeconds(stretch);
+  return driving + waitingSeconds(stretch, driving);
 }

@@ -8,6 +8,8 @@ import { ROAD_CLASSES, kmhIn } from './road-classes.js';
 
 const weightOf = (seconds) => Math.round(seconds * 10);
 
+// A slip road that runs beside the main line is no short cut.
+const LINK_SHARE = 0.85;
 const ROUNDABOUT_SHARE = 0.8;
 const MOST_ABOVE_CLASS_SPEED = 1.5;
 const CROSSROADS_SECONDS = 4.5;
@@ -39,7 +41,7 @@ export const approachWeight = (metres) => weightOf(secondsAt(APPROACH_KMH, metre
 function emptyRoadKmh({ profile, limitKmh, builtUp }) {
   const classKmh = kmhIn(builtUp, ROAD_CLASSES[profile.className].emptyKmh);
   const kmh = limitKmh === null ? classKmh : Math.min(limitKmh, classKmh * MOST_ABOVE_CLASS_SPEED);
-  const share = profile.isRoundabout ? ROUNDABOUT_SHARE : 1;
+  const share = (profile.isLink ? LINK_SHARE : 1) * (profile.isRoundabout ? ROUNDABOUT_SHARE : 1);
   return Math.min(kmh * share, roadwayKmh(profile));
 }
 

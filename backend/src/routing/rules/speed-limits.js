@@ -1,6 +1,6 @@
 const KMH_PER_MPH = 1.609;
 
-// Spain's general limits for cars (Reglamento General de Circulación, articles 48 and 50).
+// Spain's general limits for cars since May 2021.
 const MOTORWAY_KMH = 120;
 const RURAL_KMH = 90;
 const URBAN_MOTORWAY_KMH = 80;
