@@ -35,7 +35,7 @@ export function MapCanvas({ label, tiles, lines, markers, bounds, padding, onPan
     return () => created.remove();
   }, []);
 
-  useFit({ bounds, padding, frame: map && frame }, () => {
+  useFit({ bounds, padding, frame: map && frame }, ({ top, right, bottom, left }) => {
     map.invalidateSize();
     map.fitBounds(
       [
@@ -43,8 +43,8 @@ export function MapCanvas({ label, tiles, lines, markers, bounds, padding, onPan
         [bounds.north, bounds.east],
       ],
       {
-        paddingTopLeft: [padding.left, padding.top],
-        paddingBottomRight: [padding.right, padding.bottom],
+        paddingTopLeft: [left, top],
+        paddingBottomRight: [right, bottom],
         animate: false,
       },
     );

@@ -16,12 +16,12 @@ export function NativeMap({ label, tiles, lines, markers, bounds, padding, onPan
   const [ready, setReady] = useState(false);
   const [frame, onLayout] = useFrame();
 
-  useFit({ bounds, padding, frame: ready ? frame : null }, () => {
+  useFit({ bounds, padding, frame: ready ? frame : null }, (edgePadding) => {
     const corners = [
       { latitude: bounds.south, longitude: bounds.west },
       { latitude: bounds.north, longitude: bounds.east },
     ];
-    map.current.fitToCoordinates(corners, { edgePadding: padding, animated: false });
+    map.current.fitToCoordinates(corners, { edgePadding, animated: false });
   });
 
   return (

@@ -45,8 +45,8 @@ export function TripMap({
   const tripPoints = [pickup, destination, ...lines.flatMap((line) => line.points)];
   const bounds = boundsOf((focus?.points ?? tripPoints).filter(Boolean), focus?.radiusMetres);
   const padding = {
-    top: Math.round(covered.top) + MARGIN,
-    bottom: Math.round(covered.bottom) + MARGIN,
+    top: covered.top + MARGIN,
+    bottom: covered.bottom + MARGIN,
     left: MARGIN + space.sm,
     right: MARGIN + space.sm,
   };

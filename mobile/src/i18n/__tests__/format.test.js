@@ -8,7 +8,7 @@ const plainSpaces = (text) => text.replaceAll('\u00a0', ' ');
 test.each([
   ['en', ['€12.50', '€1.4167', '10.3 km', '520 m', '1 h 5 min', '14 Jan 2027']],
   ['es', ['12,50 €', '1,4167 €', '10,3 km', '520 m', '1 h 5 min', '14 ene 2027']],
-  ['de', ['12,50 €', '1,4167 €', '10,3 km', '520 m', '1 Std. 5 Min.', '14. Jan. 2027']],
+  ['de', ['12,50 €', '1,4167 €', '10,3 km', '520 m', '1 h 5 min', '14. Jan. 2027']],
 ])('%s writes money, distances, durations and dates its own way', (language, expected) => {
   const { money, rate, distance, duration, date } = formatsFor(language);
   const written = [

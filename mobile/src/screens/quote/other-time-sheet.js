@@ -6,6 +6,7 @@ import { ErrorBanner } from '@/components/banner';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { colours, radius, space } from '@/design/tokens';
+import { isLargeText } from '@/design/typography';
 import { useFormat } from '@/i18n/format';
 import { FareHeadline } from './fare-headline';
 import { DayChoice, HourChoice } from './time-choice';
@@ -20,7 +21,7 @@ export function OtherTimeSheet({ quote, draft: { pickup, destination, passengers
   const preview = useQuote({ pickup, destination, passengers, at: `${day}T${time}:00` });
 
   const result = (
-    <View style={styles.result}>
+    <View style={!isLargeText && styles.result}>
       <Text variant="label" tone="soft">
         {format.day(day)}, {time}
       </Text>

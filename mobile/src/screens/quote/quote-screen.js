@@ -58,7 +58,7 @@ function TripQuote({ draft }) {
   return (
     <MapScreen
       steadyMap
-      mapShare={0.47}
+      mapShare={0.45}
       map={{ ...ends, route: quote, onMovePin: sending.isSending ? undefined : movePin }}
       overlay={overlay}
       footer={<SendBar passengers={passengers} canSend={Boolean(quote)} sending={sending} />}

@@ -10,6 +10,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { layout } from '@/design/layout';
 import { colours, radius, space } from '@/design/tokens';
+import { isLargeText } from '@/design/typography';
 import { useFormat } from '@/i18n/format';
 
 const DAYS_PER_WEEK = 7;
@@ -114,6 +115,6 @@ const styles = StyleSheet.create({
   },
   cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm },
   day: { flex: 1, gap: space.xxs, paddingVertical: space.xs },
-  hour: { width: '16.66%' },
+  hour: { width: isLargeText ? '25%' : '16.66%' },
   chosen: { backgroundColor: colours.accent },
 });

@@ -60,6 +60,17 @@ test('it fits the route clear of what covers it, and a moving taxi does not undo
   expect(edgePadding.bottom).toBeGreaterThan(covered.bottom);
 });
 
+test('a low map keeps room for the route', async () => {
+  await renderMap({ covered: { top: 111.5, bottom: 22 } });
+  fireEvent(screen.getByTestId('native-map'), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 180 } },
+  });
+  fireEvent(screen.getByTestId('native-map'), 'mapReady');
+
+  const { top, bottom } = fitToCoordinates.mock.calls[0][1].edgePadding;
+  expect(top + bottom).toBeLessThan(150);
+});
+
 test('a dragged pin reports its end and its new place', async () => {
   const onMovePin = jest.fn();
   await renderMap({ onMovePin, taxi: ROAD_END });
