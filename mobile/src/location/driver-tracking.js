@@ -6,8 +6,8 @@ import { createUserStore } from '@/state/user-store';
 import { startBackgroundTracking, stopBackgroundTracking } from './background-tracking';
 import { locateDevice, locateQuietly } from './device-location';
 
-/** `problem` is the LocationError of the last attempt; `frontOnly`, that another app would stop it. */
-export const useTracking = createUserStore({ problem: null, frontOnly: false });
+/** `problem` is the LocationError of the last attempt to find the position, or null. */
+export const useTracking = createUserStore({ problem: null });
 
 const setProblem = (problem) => useTracking.setState({ problem });
 
@@ -54,7 +54,6 @@ export function trackDriver() {
   async function extendToBackground() {
     inBackgroundToo = await startBackgroundTracking();
     if (stopped) await stopBackgroundTracking();
-    else useTracking.setState({ frontOnly: !inBackgroundToo });
   }
 
   async function reportOnce(locate) {

@@ -9,7 +9,7 @@ import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { StatusPill } from '@/components/status-pill';
 import { isLargeText } from '@/design/typography';
-import { goOffline, goOnline, useTracking } from '@/location/driver-tracking';
+import { goOffline, goOnline } from '@/location/driver-tracking';
 import { useActiveRide } from '@/state/rides';
 import { ActiveRideBanner } from '../ride/active-ride-banner';
 import { LocationBanner } from './location-banner';
@@ -55,13 +55,12 @@ function Requests({ profile }) {
 
 function OnlineSwitch({ online, disabled }) {
   const { t } = useTranslation();
-  const frontOnly = useTracking((tracking) => tracking.frontOnly);
   const { mutate, isPending, error, variables } = useMutation({
     mutationFn: (wanted) => (wanted ? goOnline() : goOffline()),
   });
 
   function hint() {
-    if (online) return frontOnly ? t('driver.home.onlineInFront') : t('driver.home.online');
+    if (online) return t('driver.home.online');
     return isPending ? t('driver.home.locating') : t('driver.home.offline');
   }
 
