@@ -6,6 +6,7 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
   'lucide-react-native',
   '@shopify/flash-list',
+  'uuid',
 ];
 
 module.exports = {

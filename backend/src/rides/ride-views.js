@@ -22,12 +22,15 @@ export const selectFullRides = (db) =>
       'drivers.photoId',
       'drivers.lastLat',
       'drivers.lastLng',
+      'drivers.lastSeenAt',
     ]);
 
 /** How rides are read and announced. Passenger and driver get the same view, and nobody else gets any. */
 export function createRideViews({ db, map, clock, live }) {
   function driverPosition(row, quote) {
-    if (row.endedAt !== null || row.lastLat === null) return null;
+    const isFresh =
+      row.lastSeenAt !== null && clock.now() - row.lastSeenAt <= DURATIONS.positionFreshMs;
+    if (row.endedAt !== null || !isFresh) return null;
     const position = { lat: row.lastLat, lng: row.lastLng };
     if (row.status === 'arrived') return { ...position, etaMin: null };
     const seconds = map.router.secondsBetween(

@@ -47,7 +47,7 @@ export const rideSchema = z.object({
   driver: taxiSchema.extend({ displayName: z.string() }).nullable(),
   /** Null once that account is deleted. The phone is given only during the ride. */
   passenger: z.object({ displayName: z.string(), phone: z.string().nullable() }).nullable(),
-  /** Only during the ride. `etaMin` is to the pickup, or to the destination once under way. */
+  /** Only during the ride, and if under 2 minutes old. `etaMin` is to the pickup, or to the destination once under way. */
   driverPosition: pointSchema.extend({ etaMin: z.number().nullable() }).nullable(),
   chat: z.enum(['none', 'open', 'read_only', 'closed']),
   createdAt: instantSchema,

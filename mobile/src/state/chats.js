@@ -1,4 +1,5 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomBytes } from 'expo-crypto';
+import { v4 as uuidFrom } from 'uuid';
 import { useUser } from './session';
 import { createUserStore } from './user-store';
 
@@ -20,9 +21,12 @@ function changeChat(rideId, change) {
   useChats.setState({ [rideId]: { ...chat, ...change(chat) } });
 }
 
+// A browser has `randomUUID` only over HTTPS, which a server on the local network lacks.
+const newId = () => uuidFrom({ random: getRandomBytes(16) });
+
 /** The id stays with the text, so that sending the same draft twice stores one message. */
 export const writeDraft = (rideId, body) =>
-  changeChat(rideId, () => ({ draft: { id: randomUUID(), body } }));
+  changeChat(rideId, () => ({ draft: { id: newId(), body } }));
 
 /** One copy of each message, in the order first met. A late copy never makes one unread again. */
 function withMessages({ draft }, copies) {

@@ -19,7 +19,7 @@ jest.mock(
 jest.mock('react-native-maps', () => require('./fake-maps'));
 jest.mock('expo-location', () => require('./fake-location'));
 jest.mock('expo-task-manager', () => require('./fake-task-manager'));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('socket.io-client', () => require('./fake-socket'));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

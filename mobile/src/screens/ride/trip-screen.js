@@ -13,6 +13,7 @@ import { nextStop } from './ride-status';
 import { TaxiDetails } from './taxi-details';
 import { Timeline } from './timeline';
 import { RideSummary } from './trip-summary';
+import { useFreshPosition } from './use-fresh-position';
 
 function progressText(t, format, ride) {
   if (ride.status === 'arrived') return t('rides.trip.checkPlate');
@@ -21,7 +22,8 @@ function progressText(t, format, ride) {
   return t(`rides.trip.eta.${nextStop(ride)}`, { time: format.duration(etaMin) });
 }
 
-export function TripScreen({ ride, role }) {
+export function TripScreen({ ride: lastKnown, role }) {
+  const ride = useFreshPosition(lastKnown);
   const { t } = useTranslation();
   const format = useFormat();
   const footer = (

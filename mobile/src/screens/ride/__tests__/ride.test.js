@@ -36,6 +36,18 @@ test('check 6: two drivers, as the passenger sees it', async () => {
   expect(screen.getByText('Arrives in about 2 min')).toBeVisible();
 });
 
+test('an ETA goes when the driver’s phone has been silent for two minutes', async () => {
+  openRide(aRide('arriving'));
+  await screen.findByText('4821 LMT');
+  const position = { rideId: RIDE_ID, ...NEAR_AIRPORT, etaMin: 2 };
+  await socketServer.tell(SERVER_EVENTS.driverPosition, position);
+
+  await passTime(MINUTE_MS);
+  expect(screen.getByText('Arrives in about 2 min')).toBeVisible();
+  await passTime(MINUTE_MS);
+  expect(screen.queryByText(/Arrives in/)).toBeNull();
+});
+
 test('check 7: no acceptance', async () => {
   const again = aRide('searching', { id: anId(12) });
   const { announce, sent, app } = openRide(aRide('searching'), {
