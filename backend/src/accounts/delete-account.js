@@ -1,3 +1,4 @@
+import { SYSTEM_CANCEL_REASONS } from '@taxi-request/common';
 import { eraseDeletedRows } from '../db/open-database.js';
 import { anonymiseQuotes } from '../quotes/anonymise.js';
 import { activeRideRefusal, findActiveRide, userColumn } from '../rides/ride-store.js';
@@ -19,11 +20,12 @@ async function anonymiseRides(trx, user) {
     .where(...isTheirs);
   // The other side's words go too: they may hold this person's name or address.
   await trx.deleteFrom('messages').where('rideId', 'in', theirRides).execute();
-  await trx
-    .updateTable('rides')
-    .set({ ...RIDE_COLUMNS_BY_ROLE[user.role], cancelReason: null })
-    .where(...isTheirs)
+  const updateRides = trx.updateTable('rides').where(...isTheirs);
+  await updateRides
+    .set({ cancelReason: null })
+    .where('cancelReason', 'not in', Object.values(SYSTEM_CANCEL_REASONS))
     .execute();
+  await updateRides.set(RIDE_COLUMNS_BY_ROLE[user.role]).execute();
   await trx.deleteFrom('offers').where('driverId', '=', user.id).execute();
 }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { DRIVER_STEPS } from '@taxi-request/common';
+import { DRIVER_STEPS, SYSTEM_CANCEL_REASONS } from '@taxi-request/common';
 import { dumpDatabase } from '../../testing/dump-database.js';
 import { eventually } from '../../testing/event-log.js';
 import { TAXI } from '../../testing/people.js';
@@ -101,4 +101,20 @@ test('a deleted driver leaves no name or plate, and the email is free again', as
   };
   const { token } = await server.client().call('POST /auth/sign-in', form);
   assert.deepEqual(await server.client(token).call('GET /rides'), []);
+});
+
+test('a driver’s reason for cancelling goes with the passenger’s account, but the system’s stays', async (t) => {
+  const server = await startTestServer(t);
+  const reasonAfterDeletion = async (end) => {
+    const scene = await acceptedRide(server);
+    await end(scene);
+    await scene.passenger.call('DELETE /me');
+    return (await scene.driver.call(`GET /rides/${scene.ride.id}`)).cancelReason;
+  };
+  const byDriver = ({ driver, ride }) =>
+    driver.call(`POST /rides/${ride.id}/cancel`, { reason: 'Nobody at Secret Villa' });
+  const byOperator = ({ ride }) => server.operator('rides', 'end', ride.id);
+
+  assert.equal(await reasonAfterDeletion(byDriver), null);
+  assert.equal(await reasonAfterDeletion(byOperator), SYSTEM_CANCEL_REASONS.operator);
 });
