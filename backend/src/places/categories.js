@@ -7,7 +7,7 @@
 const settlement = (kind, importance, reachMetres) => ({
   kind,
   importance,
-  words: 'ciudad centro barrio casco viejo historico resort',
+  words: 'ciudad centro barrio casco viejo antiguo historico resort',
   family: 'settlement',
   mergeMetres: 3000,
   reachMetres,

@@ -43,6 +43,11 @@ test('a place mapped twice is one result, at the surveyed position', () => {
   assert.equal(search('plaza concordia').length, 1);
 });
 
+test('a district that also goes by the name of its city stays a place of its own', () => {
+  assert.equal(search('los oficios')[0].kind, 'district');
+  assert.equal(search('madrid')[0].kind, 'town');
+});
+
 test('the pieces of a street are one result, and its namesake in a village is another', () => {
   const inMalaga = search('calle nogal').filter(({ town }) => town === 'Málaga');
   assert.deepEqual(inMalaga.map(({ address }) => address).sort(), [

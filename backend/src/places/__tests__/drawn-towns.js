@@ -16,6 +16,7 @@ function drawMalaga(map) {
   map.municipality(MALAGA, '29067', { name: 'Málaga' });
   map.node(MALAGA, { place: 'city', name: 'Málaga', population: '578460' });
   map.node(at(6000, 3000), { place: 'village', name: 'Valdehiguera' });
+  map.node(at(6000, -6000), { place: 'hamlet', name: 'Málaga Costa' });
   map.node(at(-8000, 8000), { place: 'hamlet', name: 'Aldeaseca' });
 
   map.street(at(0, 300), 'Calle Marqués de Almenara', { 4: 20, 6: 40, '12B': 100, 40: 380 });
@@ -79,6 +80,7 @@ function drawElsewhere(map) {
 
   map.municipality(MADRID, '28079', { name: 'Madrid' });
   map.node(MADRID, { place: 'city', name: 'Madrid', population: '3200000' });
+  map.node(offset(MADRID, 0, -900), { place: 'suburb', name: 'Los Oficios', alt_name: 'Madrid' });
   map.node(offset(MADRID, -7000, 0), { place: 'village', name: 'Aldeaseca' });
   map.street(offset(MADRID, 0, 300), 'Calle Nogal');
   const airfield = offset(MADRID_TERMINAL, 1500, 1500);

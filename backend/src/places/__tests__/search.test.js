@@ -46,8 +46,9 @@ const FIRST_RESULTS = {
     'Calle Dos de Mayo 7': ['calle 2 de mayo 7'],
     'Buenaventura': ['Hotel Buenaventura, Avenida Desconocida 8, 29016 Málaga, Spain'],
   },
-  'both names of a town': {
+  'the names of a town': {
     'Alacant/Alicante': ['Alacant', 'Alicante'],
+    'Málaga Costa': ['malaga costa'],
     'Eivissa': ['Eivissa', 'Ibiza', 'Ibiza town'],
   },
   'typos and unfinished words': {
@@ -163,6 +164,19 @@ test('a street stays in the top five while the rest of its address is typed', ()
   assertSteadyWhileTyping(search, 'passeig de vallcarca 87, 08008 barcelona', ({ label }) =>
     label.startsWith('Passeig de Vallcarca'),
   );
+});
+
+test('among thousands of namesakes, the one that is near or in the town named is still found', async () => {
+  const crowded = drawTowns();
+  for (let at = 0; at < 3000; at++) {
+    const point = offset(MADRID, (at % 60) * 300 - 9000, Math.floor(at / 60) * 300 - 9000);
+    crowded.node(point, { tourism: 'museum', name: 'Antonio' });
+  }
+  crowded.node(offset(BARCELONA, 500, 500), { amenity: 'bar', name: 'Antonio' });
+  const many = (await crowded.open()).places;
+  assert.equal(many.search('antonio', { records, near: BARCELONA })[0].town, 'Barcelona');
+  assert.equal(many.search('antonio barcelona', { records })[0].label, 'Antonio');
+  assert.equal(many.search('antonio barcelona', { records })[0].town, 'Barcelona');
 });
 
 test('no more results come than are asked for', () => {

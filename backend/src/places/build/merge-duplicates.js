@@ -46,6 +46,12 @@ function keysOf({ names, category }) {
       keys.set(`street ${wholeName}`, metresOfCategory);
       continue;
     }
+    if (category.family === 'settlement') {
+      // A district may go by the name of its city too, and is still not the city.
+      if (name === names[0]) keys.set(`settlement ${wholeName}`, metresOfCategory);
+      keys.set(`${category.kind} ${wholeName}`, metresOfCategory);
+      continue;
+    }
     // "Hotel Bella Colina", "BELLA COLINA Hotel" and the hotel "Bella Colina" have one key.
     const own = meaning.filter((word) => !KIND_WORDS[category.id].includes(word));
     const isTelling = own.some((word) => kindOfWord(word) === 'distinctive');

@@ -1,15 +1,18 @@
+import { columnOf } from '../lists.js';
 import { isStreetType, kindOfWord, WEIGHTS } from '../text/vocabulary.js';
 import { IMPORTANCE_STEPS } from '../word-index/build-word-index.js';
 import { countPostings } from '../word-index/uses.js';
-import { sitesOfZones } from './bias.js';
+
+import { READING } from './costs.js';
 import { createWordReader } from './read-word.js';
 import { TextScorer } from './text-scorer.js';
 
 /** What bounds the work for one typed word, in places. */
 const LIMITS = {
-  /** Scored, most important first: more for the rarest word, where the answer nearly always is. */
+  /** The rarest word, under which the answer nearly always is, may have this many scored. */
   headOfRarest: 2000,
-  head: 400,
+  /** Any other word, and any list too long to finish, has only its most important places scored. */
+  head: 300,
   /** The least for each further reading, once earlier ones have used up the head. */
   leastHead: 8,
   /** Up to this many, the rest are sifted for those that lie where the query or the passenger is. */
@@ -17,8 +20,7 @@ const LIMITS = {
   siftedGeneric: 8000,
 };
 
-/** The bias of a place in a service area, or within about 30 km of the passenger. */
-const FAVOURED = 1.2;
+const isDistinctive = (text) => kindOfWord(text) === 'distinctive';
 
 /**
  * Gives `find(wording, { bias, hits })`, which offers an index's best matches to `hits`. Every match
@@ -30,7 +32,7 @@ export function createFinder(index, spellingIndex = index) {
   const readWord = createWordReader(index, spellingIndex);
   const scorer = new TextScorer(index);
   const lastSeenIn = new Uint32Array(importances.length);
-  const zoneSites = sitesOfZones(index);
+  const zonePositions = positionsOfZones(index);
   let query = 0;
 
   /** Scores the `head` places of a range of words, and of the rest those whose zones pass `sift`, if given. */
@@ -46,7 +48,7 @@ export function createFinder(index, spellingIndex = index) {
         const place = postings[at];
         const isInHead = at < headEnd && place < placeLimit;
         if (!isInHead && !sift) break;
-        if (!isInHead && !sift(postingZones[at])) continue;
+        if (!isInHead && !sift(postingZones[at], range)) continue;
         const importance = importances[place] / IMPORTANCE_STEPS;
         if (importance + bias.most - leastCost <= hits.threshold) break;
 
@@ -64,18 +66,38 @@ export function createFinder(index, spellingIndex = index) {
     let isThorough = true;
     for (const range of ranges.toSorted((a, b) => a.cost - b.cost)) {
       const count = countPostings(index, range);
-      const isDistinctive = wordWeights[range.from] === WEIGHTS.distinctive;
+      const isGeneric = wordWeights[range.from] < WEIGHTS.distinctive;
       const isSifted =
         range.to - range.from === 1 &&
-        count <= (isDistinctive ? LIMITS.siftedDistinctive : LIMITS.siftedGeneric);
-      // Each reading leaves some of the head for the next.
-      const ownHead = Math.min(count, Math.ceil(head / 2) + LIMITS.leastHead);
+        count <= (isGeneric ? LIMITS.siftedGeneric : LIMITS.siftedDistinctive);
+      // A reading that is cut short leaves some of the head for the next.
+      const ownHead =
+        count <= head
+          ? count
+          : Math.min(count, LIMITS.head, Math.ceil(head / 2) + LIMITS.leastHead);
       head = Math.max(0, head - ownHead);
       scan(range, { ...context, head: ownHead, sift: isSifted ? sift : null });
       isThorough &&= ownHead === count || (isSifted && sift !== null);
     }
     return isThorough;
   }
+
+  /** With nothing ruled out yet, a place is worth scoring where the query or the passenger is. */
+  const firstEffort = (typed, isTelling, bias) => ({
+    head: isTelling ? LIMITS.headOfRarest : LIMITS.head,
+    sift: (zone, { cost }) =>
+      (isTelling && cost <= READING.synonym && bias.isNear(zonePositions, zone)) ||
+      scorer.isLocated(zone, typed),
+  });
+
+  /** A place that lacks the earlier words is a full match only if they say where it is. */
+  const laterEffort = (text) => ({
+    head: LIMITS.head,
+    sift:
+      scorer.mayAbsentWordsLocate && !isStreetType(text)
+        ? (zone) => scorer.isLocatedByAbsentWords(zone)
+        : null,
+  });
 
   return ({ words, cost: wordingCost }, { bias, hits }) => {
     const texts = words.map(({ text }) => text);
@@ -91,19 +113,22 @@ export function createFinder(index, spellingIndex = index) {
       .filter((typed) => kindOfWord(texts[typed]) !== 'filler' || typed === texts.length - 1)
       .sort((a, b) => counts[a] - counts[b]);
 
+    const isAllGeneric = texts.length > 1 && !texts.some(isDistinctive);
     for (const typed of rarestFirst) {
-      const isDistinctive = kindOfWord(texts[typed]) === 'distinctive';
-      let head = LIMITS.head;
-      let sift = null;
-      if (!scorer.hasAbsentWords) {
-        if (isDistinctive) head = LIMITS.headOfRarest;
-        sift = (zone) =>
-          (isDistinctive && bias.of(zoneSites, zone) >= FAVOURED) || scorer.isLocated(zone, typed);
-      } else if (scorer.mayAbsentWordsLocate && !isStreetType(texts[typed])) {
-        sift = (zone) => scorer.isLocatedByAbsentWords(zone);
-      }
-      if (scanWord(readings[typed], { head, sift, bias, hits, wordingCost }))
+      const isTelling = isDistinctive(texts[typed]) || (isAllGeneric && typed === rarestFirst[0]);
+      const effort = scorer.hasAbsentWords
+        ? laterEffort(texts[typed])
+        : firstEffort(typed, isTelling, bias);
+      if (scanWord(readings[typed], { ...effort, bias, hits, wordingCost }))
         scorer.markAbsent(typed);
     }
   };
+}
+
+/** A zone is small, so any of its places can stand for it. */
+function positionsOfZones({ zoneStarts, zones, latE7, lngE7 }) {
+  const places = new Uint32Array(zoneStarts.length);
+  zones.forEach((zone, place) => (places[zone] = place));
+  const pick = (column) => columnOf(Int32Array, places, (place) => column[place]);
+  return { latE7: pick(latE7), lngE7: pick(lngE7) };
 }

@@ -27,6 +27,7 @@ export function matchName(index, marks, words, place, from, to) {
     const reading = at < 0 ? Infinity : marks.costOf(typed, placeWords[at]);
     const isInName = reading <= Math.max(0, word.cost) + PREFERENCE_FOR_NAME;
     if (isInName) {
+      if (!used && paidLocality !== NO_LOCALITY) cost += NAME.afterLocality;
       cost += reading + (at < furthest ? NAME.outOfOrder * word.weight : 0);
       used |= 1 << (at - from);
       if (word.weight > WEIGHTS.filler) furthest = at;
@@ -59,12 +60,11 @@ export function matchName(index, marks, words, place, from, to) {
     isStartTyped ??= isTyped;
   }
   cost += untypedCost(untypedWeight, nameWeight);
-  if (isStartTyped === false && CATEGORIES[categories[place]].family === 'settlement') {
-    cost += NAME.untypedStartOfSettlement;
-  }
+  const isSettlement = CATEGORIES[categories[place]].family === 'settlement';
+  if (isSettlement && isStartTyped === false) cost += NAME.untypedStartOfSettlement;
 
   // "Calle Zzz, Málaga" must not bring up every street of Málaga.
-  if (missingWeight > (isNamed ? foundWeight : 0)) cost = Infinity;
+  if (missingWeight > (isNamed ? foundWeight : 0) || (isSettlement && !used)) cost = Infinity;
   else if (missingWeight > 0) {
     cost += Math.max(0, importances[place] / IMPORTANCE_STEPS - PARTIAL_MATCH_IMPORTANCE);
   }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@taxi-request/common';
 import { airportPlace } from '../airports.js';
-import { createBias } from './bias.js';
+import { Bias } from './bias.js';
 import { createFinder } from './finder.js';
 import { Hits } from './hits.js';
 import { parseCoordinates, parseQuery } from './parse-query.js';
@@ -27,7 +27,7 @@ export function createSearch(mapIndex, { describe, reverse, municipalities }) {
     }
     const { isServed, hiddenPlaces, findAirports, airportOf } = preparedRecords.get(records);
     const { parts, province } = parseQuery(text);
-    const bias = createBias({ isServed, near, province });
+    const bias = new Bias({ isServed, near, province });
     const hits = new Hits(
       limit + SPARE_HITS,
       ({ index, place }) => index === mapIndex && hiddenPlaces.has(place),

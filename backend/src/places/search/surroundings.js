@@ -1,5 +1,6 @@
 import { WEIGHTS } from '../text/vocabulary.js';
 import { END_OF_NAME, IMPORTANCE_STEPS } from '../word-index/build-word-index.js';
+import { findWord } from '../word-index/trie.js';
 import { ELSEWHERE, WELL_KNOWN_SETTLEMENT } from './costs.js';
 
 const UNKNOWN = -1;
@@ -14,11 +15,14 @@ export class Surroundings {
   #zoneMasks;
   #localityMasks;
   #localityWordsBefore;
+  #coastWord;
   #touched = { zones: [], localities: [] };
 
   constructor(index, marks) {
     this.#index = index;
     this.#marks = marks;
+    // "Torrox Costa" is a resort, not Torrox on the Costa del Sol.
+    this.#coastWord = findWord(index, 'costa');
     this.#zoneMasks = new Int16Array(index.zoneStarts.length).fill(UNKNOWN);
     this.#localityMasks = new Int16Array(index.localityStarts.length).fill(UNKNOWN);
     const before = new Uint32Array(index.wordWeights.length + 1);
@@ -91,7 +95,8 @@ export class Surroundings {
         continue;
       }
       nameMask |= this.#marks.masks[word];
-      if (wordWeights[word] === WEIGHTS.distinctive) isNamed ??= this.#marks.masks[word] !== 0;
+      const isTelling = wordWeights[word] === WEIGHTS.distinctive && word !== this.#coastWord;
+      if (isTelling) isNamed ??= this.#marks.masks[word] !== 0;
     }
     this.#localityMasks[locality] = mask;
     this.#touched.localities.push(locality);
