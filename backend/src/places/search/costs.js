@@ -68,8 +68,7 @@ export const NAME = {
   noAirport: 2,
   /** A query of nothing but localities wants one of them, not a hotel named after it. */
   onlyLocalities: 2,
-  /** People say the place, then where it is. */
-  afterLocality: 1,
+
   outOfOrder: 0.8,
   otherName: 0.8,
 };

@@ -27,7 +27,6 @@ export function matchName(index, marks, words, place, from, to) {
     const reading = at < 0 ? Infinity : marks.costOf(typed, placeWords[at]);
     const isInName = reading <= Math.max(0, word.cost) + PREFERENCE_FOR_NAME;
     if (isInName) {
-      if (!used && paidLocality !== NO_LOCALITY) cost += NAME.afterLocality;
       cost += reading + (at < furthest ? NAME.outOfOrder * word.weight : 0);
       used |= 1 << (at - from);
       if (word.weight > WEIGHTS.filler) furthest = at;
