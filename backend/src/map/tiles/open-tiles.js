@@ -7,7 +7,9 @@ import { MAX_ZOOM } from './grid.js';
 
 /** About ten phone screens. Anyone further back in the queue would have scrolled on by then. */
 export const MAX_WAITING_TILES = 128;
-const CACHE_BYTES = 4 * 1024 * 1024;
+/** Overview tiles are slow to draw and the same for everyone. Apps cache their own closer ones. */
+const MAX_CACHED_ZOOM = 8;
+const CACHE_BYTES = 2 * 1024 * 1024;
 
 /** Draws a built map's tiles on one worker thread, which starts when the first is asked for. */
 export function openTiles(dir) {
@@ -22,7 +24,7 @@ export function openTiles(dir) {
     try {
       const bytes = await pool.run(tile);
       const png = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-      drawn.set(key, png);
+      if (tile.z <= MAX_CACHED_ZOOM) drawn.set(key, png);
       return png;
     } finally {
       waiting.delete(key);
