@@ -14,7 +14,6 @@ export class Surroundings {
   #marks;
   #zoneMasks;
   #localityMasks;
-  #localityWordsBefore;
   #coastWord;
   #touched = { zones: [], localities: [] };
 
@@ -25,19 +24,6 @@ export class Surroundings {
     this.#coastWord = findWord(index, 'costa');
     this.#zoneMasks = new Int16Array(index.zoneStarts.length).fill(UNKNOWN);
     this.#localityMasks = new Int16Array(index.localityStarts.length).fill(UNKNOWN);
-    const before = new Uint32Array(index.wordWeights.length + 1);
-    for (const word of index.localityWords) before[word + 1] = 1;
-    for (let word = 1; word < before.length; word++) before[word] += before[word - 1];
-    this.#localityWordsBefore = before;
-  }
-
-  /** The cheapest of a typed word's ranges that holds a word of any locality; or Infinity. */
-  leastReading(ranges) {
-    const before = this.#localityWordsBefore;
-    return ranges.reduce(
-      (least, { from, to, cost }) => (before[to] > before[from] ? Math.min(least, cost) : least),
-      Infinity,
-    );
   }
 
   forget() {

@@ -8,6 +8,7 @@ import { matchName, untypedCost } from './match-name.js';
 import { Surroundings } from './surroundings.js';
 import { NO_LOCALITY, TypedWord } from './typed-word.js';
 import { maskWhere, WordMarks } from './word-marks.js';
+import { ZonesByWord } from './zones-by-word.js';
 
 const IS_STREET = CATEGORIES.map(({ kind }) => kind === 'street');
 
@@ -19,6 +20,7 @@ export class TextScorer {
   #index;
   #marks;
   #surroundings;
+  #zonesByWord;
   #kinds;
   #words;
   #readings;
@@ -34,6 +36,7 @@ export class TextScorer {
     this.#index = index;
     this.#marks = new WordMarks(index.wordWeights.length);
     this.#surroundings = new Surroundings(index, this.#marks);
+    this.#zonesByWord = new ZonesByWord(index);
     this.#kinds = new Kinds(index, this.#marks);
   }
 
@@ -44,9 +47,15 @@ export class TextScorer {
     this.#words = words.map((word) => new TypedWord(word));
     this.#readings = readings;
     this.#distinctive = maskWhere(this.#words, ({ weight }) => weight === WEIGHTS.distinctive);
-    this.#mayLocate =
-      this.#distinctive &
-      maskWhere(readings, (ranges) => this.#surroundings.leastReading(ranges) <= READING.synonym);
+    // A single letter starts too many localities to say where a place is.
+    const telling = readings.map((ranges, typed) =>
+      this.#distinctive & (1 << typed) && words[typed].text.length > 1 ? ranges : [],
+    );
+    this.#zonesByWord.startQuery(telling);
+    this.#mayLocate = maskWhere(
+      telling,
+      (ranges) => this.#zonesByWord.leastReading(ranges) <= READING.synonym,
+    );
     this.#absent = 0;
 
     this.leastCostOfAbsentWords = 0;
@@ -57,7 +66,7 @@ export class TextScorer {
     const word = this.#words[typed];
     this.#absent |= 1 << typed;
     if (word.houseCode || this.#kinds.describesAny(typed)) return;
-    const asLocality = this.#surroundings.leastReading(this.#readings[typed]);
+    const asLocality = this.#zonesByWord.leastReading(this.#readings[typed]);
     this.leastCostOfAbsentWords += Math.min(word.missingCost(true), asLocality);
   }
 
@@ -72,12 +81,12 @@ export class TextScorer {
   /** Whether some distinctive word, other than `typed`, names a locality of the zone. */
   isLocated(zone, typed) {
     const others = this.#mayLocate & ~(1 << typed);
-    return others !== 0 && (this.#surroundings.maskOf(zone) & others) !== 0;
+    return others !== 0 && (this.#zonesByWord.maskOf(zone) & others) !== 0;
   }
 
   isLocatedByAbsentWords(zone) {
     const needed = this.#absent & this.#distinctive;
-    return (this.#surroundings.maskOf(zone) & needed) === needed;
+    return (this.#zonesByWord.maskOf(zone) & needed) === needed;
   }
 
   /** `{ cost, house }` for the best of a place's names; null when none costs less than `limit`. */
