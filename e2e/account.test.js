@@ -66,8 +66,10 @@ test('a 401 returns to Welcome and leaves nothing of the user on the device', as
   await page.reload();
   await button(page, 'Secret spot').waitFor();
 
+  // With the app closed, so that it learns of it from a 401 and not from its socket.
+  await page.goto('about:blank');
   await passenger.call('POST /auth/sign-out');
-  await page.reload();
+  await page.goto('/');
 
   await see(page, 'You’ve been signed out');
   const stored = await page.evaluate(() => JSON.stringify(localStorage));
