@@ -3,7 +3,8 @@ import { formatTable } from '../terminal/format-table.js';
 const euros = (amount) => `€${amount.toFixed(2)}`;
 const words = (code) => code.replaceAll('_', ' ');
 const clockTime = (localTime) => localTime.slice(-5);
-const nameOf = ({ label, address }) => [...new Set([label, address])].filter(Boolean).join(', ');
+const nameOf = ({ label, address }) =>
+  !label || address.includes(label) ? address : `${label} (${address})`;
 const range = ({ fareLow, fareHigh }) => [...new Set([fareLow, fareHigh])].map(euros).join(' – ');
 const tariffName = ({ name, meterNumber }) =>
   `${words(name)} tariff${meterNumber ? ` (${meterNumber})` : ''}`;
