@@ -11,7 +11,7 @@ const LOCALES = { en: 'en-GB', es: 'es-ES', de: 'de-DE' };
 const NORMAL_FONT_PX = 16;
 const WAIT_MS = 30_000;
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
 
 let browser;

@@ -4,7 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 // Screens under the top one, and tabs that are not in front, stay in the document, hidden.
 const inFront = (locator) => locator.filter({ visible: true }).first();
 
-export const text = (page, words) => inFront(page.getByText(words));
+const text = (page, words) => inFront(page.getByText(words));
 export const button = (page, name) => inFront(page.getByRole('button', { name }));
 export const field = (page, name) => inFront(page.getByRole('textbox', { name }));
 

@@ -1,7 +1,7 @@
 import { MALAGA_CENTRE, northOf } from '../../backend/src/testing/trips.js';
 import { openPhone } from './app.js';
 
-export const NEAR_PICKUP = northOf(MALAGA_CENTRE, 500);
+const NEAR_PICKUP = northOf(MALAGA_CENTRE, 500);
 
 export const onlineSwitch = (page) => page.getByRole('switch', { name: 'Online' });
 

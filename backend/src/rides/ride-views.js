@@ -5,7 +5,7 @@ import { photoUrl } from '../drivers/photos.js';
 import { getOwnRide, noSuchRide, userColumn } from './ride-store.js';
 
 /** Rides with their quote and both people: all that a view of one needs. */
-export const selectFullRides = (db) =>
+const selectFullRides = (db) =>
   db
     .selectFrom('rides')
     .innerJoin('quotes', 'quotes.id', 'rides.quoteId')

@@ -1,5 +1,4 @@
 import { openMap } from '../map/open-map.js';
 import { cachedMapDir } from './cached-map.js';
 
-export const sampleMapDir = () => cachedMapDir('sample');
-export const openSampleMap = async () => openMap(await sampleMapDir());
+export const openSampleMap = async () => openMap(await cachedMapDir('sample'));

@@ -1,5 +1,5 @@
 /** A Thursday, noon in Málaga: the day tariff holds in every zone. */
-export const WORKING_DAY_NOON = '2027-01-14T11:00:00Z';
+const WORKING_DAY_NOON = '2027-01-14T11:00:00Z';
 
 /** A clock that moves only when told. */
 export function createTestClock(start = WORKING_DAY_NOON) {

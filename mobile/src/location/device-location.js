@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 const FIX_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** `code` is `location_denied` or `location_unavailable`. */
-export class LocationError extends Error {
+class LocationError extends Error {
   constructor(code) {
     super(code);
     this.code = code;

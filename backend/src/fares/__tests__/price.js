@@ -17,7 +17,7 @@ export const TOWNS = {
 };
 
 /** A Thursday that is no holiday anywhere. */
-export const WORKING_NOON = '2027-01-14T12:00';
+const WORKING_NOON = '2027-01-14T12:00';
 
 const FAR_FROM_LANDMARKS = { lat: 40, lng: -3, isAirport: false };
 

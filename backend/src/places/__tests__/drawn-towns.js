@@ -3,8 +3,8 @@ import { Drawing, offset } from './draw-places.js';
 // Invented places, under the codes and near the airports of the shipped service areas.
 export const MALAGA = { lat: 36.72, lng: -4.42 };
 export const BARCELONA = { lat: 41.39, lng: 2.16 };
-export const ALICANTE = { lat: 38.35, lng: -0.48 };
-export const IBIZA = { lat: 38.91, lng: 1.43 };
+const ALICANTE = { lat: 38.35, lng: -0.48 };
+const IBIZA = { lat: 38.91, lng: 1.43 };
 export const MADRID = { lat: 40.42, lng: -3.7 };
 export const MADRID_TERMINAL = offset(MADRID, 7000, 5000);
 

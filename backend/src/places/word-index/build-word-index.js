@@ -7,7 +7,7 @@ import { buildTrie } from './trie.js';
 export const END_OF_NAME = 0;
 
 export const IMPORTANCE_STEPS = 20;
-export const MAX_WORDS_IN_NAME = 24;
+const MAX_WORDS_IN_NAME = 24;
 
 /**
  * Everything that a search reads, as typed arrays. `places` come most important first, each with
