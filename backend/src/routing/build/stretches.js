@@ -1,33 +1,31 @@
 import { NONE, backwardArc, forwardArc, isBackward, reverseOf, segmentOf } from '../arcs.js';
 import { ROAD_CLASSES } from '../rules/road-classes.js';
 import { angleBetween, firstPointOf, headingsAlong, lastPointOf } from './shapes.js';
+import { wayAhead } from './way-ahead.js';
 
 /**
  * Calls `visit(arc, stretch)` for each open arc, with what the rules of time and choice ask about:
  * - `profile`, `limitKmh`, `metres`, `hasSignal`, and its surroundings;
  * - `bendRadians`: its bends, left and right added up;
- * - `turnInRadians`, `turnOutRadians`: the gentlest turn by which it can be entered, and left;
+ * - `turnInRadians`: the gentlest turn by which it can be entered;
  * - `meeting`: whether a 'greater', 'equal' or 'lesser' road has to be met at its end, else null;
- * - `isCrossroads`: whether four or more roads meet there.
+ * - `ahead`: the straightest way on from there (see way-ahead.js).
  */
 export function forEachStretch(graph, surroundingsOf, visit) {
   const { heading, bendRadians } = measureShapes(graph);
 
-  /** The gentlest turn between `arc` and the other arcs from its junction that pass `isUsable`. */
-  function gentlestTurn(arc, isUsable) {
+  function gentlestTurnInto(arc) {
     let radians = Math.PI;
     for (const other of graph.arcsFrom(graph.tailOf(arc))) {
-      if (other === arc || !isUsable(other)) continue;
+      if (other === arc || !graph.isOpen(reverseOf(other))) continue;
       radians = Math.min(radians, Math.PI - angleBetween(heading[arc], heading[other]));
     }
     return radians;
   }
-  const leadsIn = (arc) => graph.isOpen(reverseOf(arc));
-  const leadsOut = (arc) => graph.isOpen(arc);
 
   for (let segment = 0; segment < graph.segmentCount; segment++) {
     const profile = graph.profileOf(segment);
-    const { builtUp, cityTraffic } = surroundingsOf(segment);
+    const { builtUp, cityTraffic, roadDensity } = surroundingsOf(segment);
     for (let arc = forwardArc(segment); arc <= backwardArc(segment); arc++) {
       if (!graph.isOpen(arc)) continue;
       visit(arc, {
@@ -37,11 +35,11 @@ export function forEachStretch(graph, surroundingsOf, visit) {
         hasSignal: graph.hasSignal[arc] === 1,
         builtUp,
         cityTraffic,
+        roadDensity,
         bendRadians: bendRadians[segment],
-        turnInRadians: gentlestTurn(arc, leadsIn),
-        turnOutRadians: gentlestTurn(reverseOf(arc), leadsOut),
+        turnInRadians: gentlestTurnInto(arc),
         meeting: roadMet(graph, arc),
-        isCrossroads: graph.arcsFrom(graph.headOf(arc)).length > 3,
+        ahead: wayAhead(graph, heading, arc),
       });
     }
   }

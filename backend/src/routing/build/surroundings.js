@@ -1,5 +1,6 @@
 import { METRES_PER_DEGREE, boxAround, metresBetween } from '@taxi-request/common';
 import Flatbush from 'flatbush';
+import { surveyRoadDensity } from './road-density.js';
 import { firstPointOf, lastPointOf, positionOf } from './shapes.js';
 
 const STREET_CLASSES = ['residential', 'living_street', 'unclassified', 'tertiary', 'secondary'];
@@ -21,7 +22,10 @@ export function townOf({ lat, lng, tags }) {
   return population >= SMALLEST_TOWN ? { lat, lng, population } : null;
 }
 
-/** Gives a function from a segment to `{ builtUp, cityTraffic }`, each from 0 to 1. */
+/**
+ * Gives a function from a segment to its `builtUp` and `cityTraffic`, each from 0 to 1, and the
+ * `roadDensity` of its district in km per km².
+ */
 export function surveySurroundings(graph, towns) {
   const middleOf = (segment) => {
     const first = positionOf(graph.shapes, firstPointOf(graph.shapes, segment));
@@ -29,12 +33,14 @@ export function surveySurroundings(graph, towns) {
     return { lat: (first.lat + last.lat) / 2, lng: (first.lng + last.lng) / 2 };
   };
   const streetDensityAt = surveyStreets(graph, middleOf);
+  const roadDensityAt = surveyRoadDensity(graph, middleOf);
   const townsAt = surveyTowns(towns);
 
   return (segment) => {
     const middle = middleOf(segment);
     const { nearness, cityTraffic } = townsAt(middle);
-    return { builtUp: Math.max(streetDensityAt(middle), nearness), cityTraffic };
+    const builtUp = Math.max(streetDensityAt(middle), nearness);
+    return { builtUp, cityTraffic, roadDensity: roadDensityAt(middle) };
   };
 }
 

@@ -10,12 +10,21 @@ const weightOf = (seconds) => Math.round(seconds * 10);
 
 // A slip road that runs beside the main line is no short cut.
 const LINK_SHARE = 0.85;
-const ROUNDABOUT_SHARE = 0.8;
+const ROUNDABOUT_SHARE = 0.6;
 const MOST_ABOVE_CLASS_SPEED = 1.5;
-const CROSSROADS_SECONDS = 4.5;
-const CITY_JUNCTION_EXTRA = 0.5;
-const MEETING_SECONDS = { greater: 6, equal: 2, lesser: 0.5 };
-const SECONDS_PER_RADIAN_TURNED = 1.7;
+
+// Road densities, in km per km², between which each effect of a crowded district grows to its full.
+const TOWN_SPEED_DENSITIES = [8, 14];
+const RELUCTANCE_DENSITIES = [0, 21];
+const JUNCTION_DENSITIES = [11, 21];
+const RELUCTANCE = { country: 0.85, cityExtra: 0.375 };
+const CITY_JUNCTION_EXTRA = 2.5;
+
+// A junction costs its manoeuvre's seconds for each step of yielding.
+const MANOEUVRE_SECONDS = { passing: 0.55, crossingOrTurning: 1.5, slipRoadExtra: 1.5 };
+const YIELDING_AMONG_EQUALS = 3;
+const SIDE_STREET_RANK = ROAD_CLASSES.unclassified.rank;
+const SECONDS_PER_RADIAN_TURNED = 3;
 const GENTLE_TURN_RADIANS = 0.7;
 const APPROACH_KMH = 5;
 
@@ -27,7 +36,7 @@ const ENTRY_SECONDS = {
   [ACCESS.private]: 1800,
 };
 
-export const U_TURN_WEIGHT = weightOf(240);
+export const U_TURN_WEIGHT = weightOf(180);
 
 export const turnWeight = (arrival, departure) =>
   departure === reverseOf(arrival) ? U_TURN_WEIGHT : 0;
@@ -38,26 +47,47 @@ export const entryWeight = (access) => weightOf(ENTRY_SECONDS[access]);
 /** Between a pin and the road. It outweighs any driving, so that no route cuts across country. */
 export const approachWeight = (metres) => weightOf(secondsAt(APPROACH_KMH, metres));
 
-function emptyRoadKmh({ profile, limitKmh, builtUp }) {
-  const classKmh = kmhIn(builtUp, ROAD_CLASSES[profile.className].emptyKmh);
-  const kmh = limitKmh === null ? classKmh : Math.min(limitKmh, classKmh * MOST_ABOVE_CLASS_SPEED);
-  const share = (profile.isLink ? LINK_SHARE : 1) * (profile.isRoundabout ? ROUNDABOUT_SHARE : 1);
-  return Math.min(kmh * share, roadwayKmh(profile));
+/** From 0 to 1: how far the district of a stretch is from the one density to the other. */
+const crowding = ({ roadDensity }, [sparse, dense]) =>
+  Math.min(1, Math.max(0, (roadDensity - sparse) / (dense - sparse)));
+
+function emptyRoadKmh(stretch) {
+  const { profile, limitKmh } = stretch;
+  const { emptyKmh } = ROAD_CLASSES[profile.className];
+  const classKmh = kmhIn(crowding(stretch, TOWN_SPEED_DENSITIES), emptyKmh);
+  const kmh =
+    limitKmh === null
+      ? classKmh * (profile.isRoundabout ? ROUNDABOUT_SHARE : 1)
+      : Math.min(limitKmh, classKmh * MOST_ABOVE_CLASS_SPEED);
+  return Math.min(kmh * (profile.isLink ? LINK_SHARE : 1), roadwayKmh(profile));
 }
 
-const turnSeconds = (radians) =>
-  radians > GENTLE_TURN_RADIANS ? SECONDS_PER_RADIAN_TURNED * radians : 0;
+function turningInSeconds({ profile, turnInRadians }) {
+  if (profile.isRoundabout || turnInRadians <= GENTLE_TURN_RADIANS) return 0;
+  return SECONDS_PER_RADIAN_TURNED * turnInRadians;
+}
 
-function junctionSeconds({ profile, meeting, isCrossroads, turnInRadians, turnOutRadians }) {
-  if (profile.isRoundabout) return 0;
-  const turning = turnSeconds(turnInRadians) + turnSeconds(turnOutRadians);
-  const givingWay = profile.isFastRoad ? 0 : (MEETING_SECONDS[meeting] ?? 0);
-  return turning + givingWay + (isCrossroads ? CROSSROADS_SECONDS : 0);
+/** A step more for each class that the rival road is above ours. Side streets are all alike. */
+function yielding(ownRank, rivalRank) {
+  const outranked = Math.max(rivalRank, SIDE_STREET_RANK) - Math.max(ownRank, SIDE_STREET_RANK);
+  return Math.max(0, YIELDING_AMONG_EQUALS + outranked);
+}
+
+function junctionSeconds(stretch) {
+  const { profile, ahead } = stretch;
+  if (ahead === null || (profile.isRoundabout && ahead.profile.isRoundabout)) return 0;
+  const isPassing = !ahead.isCrossing && ahead.radians <= GENTLE_TURN_RADIANS;
+  const manoeuvre =
+    (isPassing ? MANOEUVRE_SECONDS.passing : MANOEUVRE_SECONDS.crossingOrTurning) +
+    (profile.isLink === ahead.profile.isLink ? 0 : MANOEUVRE_SECONDS.slipRoadExtra);
+  const steps = yielding(ROAD_CLASSES[profile.className].rank, ahead.rivalRank);
+  return manoeuvre * steps * (1 + CITY_JUNCTION_EXTRA * crowding(stretch, JUNCTION_DENSITIES));
 }
 
 /** The weight of driving a stretch (see build/stretches.js) from end to end; never zero. */
 export function drivingWeight(stretch) {
-  const driving = secondsAt(emptyRoadKmh(stretch), stretch.metres);
-  const waiting = junctionSeconds(stretch) * (1 + CITY_JUNCTION_EXTRA * stretch.cityTraffic);
-  return Math.max(1, weightOf(driving + waiting));
+  const reluctance =
+    RELUCTANCE.country + RELUCTANCE.cityExtra * crowding(stretch, RELUCTANCE_DENSITIES);
+  const driving = secondsAt(emptyRoadKmh(stretch), stretch.metres) * reluctance;
+  return Math.max(1, weightOf(turningInSeconds(stretch) + driving + junctionSeconds(stretch)));
 }
