@@ -1,3 +1,4 @@
+import './lean-heap.js';
 import { Command } from 'commander';
 import { serve } from './serve.js';
 import { loadSettings } from './settings.js';
