@@ -7,6 +7,14 @@ const IDLE_LIFETIME_MS = 30 * DAY_MS;
 
 /** Bearer tokens: random, stored only as hashes, and over after 30 days without use. */
 export function createSessions({ db, clock, live }) {
+  // Every call begins with this query, so it is compiled once.
+  const lookUp = db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['id', 'role', 'expiresAt'])
+    .where('tokenHash', '=', '')
+    .compile();
+
   async function endWhere(narrow) {
     const ended = await narrow(db.deleteFrom('sessions')).returning('tokenHash').execute();
     for (const { tokenHash } of ended) live.endSession(tokenHash);
@@ -29,13 +37,9 @@ export function createSessions({ db, clock, live }) {
       if (typeof token !== 'string') throw signedOut();
       const tokenHash = digest(token);
       const now = clock.now();
-      const { id, role, expiresAt } = await db
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .select(['id', 'role', 'expiresAt'])
-        .where('tokenHash', '=', tokenHash)
-        .where('expiresAt', '>', now)
-        .executeTakeFirstOrThrow(signedOut);
+      const { rows } = await db.executeQuery({ ...lookUp, parameters: [tokenHash] });
+      const { id, role, expiresAt = 0 } = rows[0] ?? {};
+      if (expiresAt <= now) throw signedOut();
 
       const renewed = now + IDLE_LIFETIME_MS;
       if (renewed - expiresAt > DAY_MS) {

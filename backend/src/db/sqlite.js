@@ -36,7 +36,7 @@ export function sqliteDialect(file) {
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
   // The system caches the file anyway; the driver's own 16 MB would hold it twice.
-  connection.pragma('cache_size = -2000');
+  connection.pragma('cache_size = -6000');
 
   const statements = new LRUCache({ max: 500, memoMethod: (sql) => connection.prepare(sql) });
   const config = {

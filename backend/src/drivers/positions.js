@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { createWriteBatcher } from '../db/write-batcher.js';
 import { NO_POSITION, driverOffline } from './driver-store.js';
 
-// Ten thousand drivers then cost twenty commits a second rather than two thousand.
-const GATHER_MS = 50;
+// Ten thousand drivers then cost five commits a second rather than two thousand.
+const GATHER_MS = 200;
 
 /** Stores the positions of those drivers who are online or in a ride, and resolves to their ids. */
 async function storePositions(db, positions, now) {

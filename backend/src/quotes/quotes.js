@@ -21,6 +21,10 @@ export const markQuoteSent = (trx, id) =>
 export function createQuotes({ db, map, clock, reference }) {
   const store = createWriteBatcher((rows) => db.insertInto('quotes').values(rows).execute());
 
+  const selectQuote = (id) => db.selectFrom('quotes').select('body').where('id', '=', id);
+  const readQuote = async (query) =>
+    JSON.parse((await query.executeTakeFirstOrThrow(noSuchQuote)).body);
+
   async function hasAnotherFare(quote, passengers) {
     if (passengers === quote.passengers) return false;
     const context = { map, records: await reference.current() };
@@ -44,15 +48,11 @@ export function createQuotes({ db, map, clock, reference }) {
       return quote;
     },
 
+    getSent: (id) => readQuote(selectQuote(id)),
+
     /** The caller's quote, if a request for this many passengers may be sent on it now. */
     async getSendable(caller, { quoteId, passengers }) {
-      const { body } = await db
-        .selectFrom('quotes')
-        .select('body')
-        .where('id', '=', quoteId)
-        .where('userId', '=', caller.id)
-        .executeTakeFirstOrThrow(noSuchQuote);
-      const quote = JSON.parse(body);
+      const quote = await readQuote(selectQuote(quoteId).where('userId', '=', caller.id));
       if (quote.preview)
         throw new Refusal('quote_is_preview', 'A price for another time cannot be sent.');
       if (Date.parse(quote.expiresAt) <= clock.now()) {

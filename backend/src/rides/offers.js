@@ -17,18 +17,18 @@ const selectOffers = (db) =>
 
 /** The open requests that drivers were sent. */
 export function createOffers({ db, map, clock, live }) {
-  function present({ rideId, pickupMetres, sentAt, passengers, dueAt, body }) {
+  /** What is the same for every driver who is offered a ride. */
+  function presentRequest({ rideId, passengers, dueAt, body }) {
     const trip = tripSchema.parse(JSON.parse(body));
-    return {
-      ...trip,
-      rideId,
-      passengers,
-      pickupDistanceKm: Math.round(pickupMetres / 100) / 10,
-      pickupMunicipality: map.municipalities.at(trip.pickup)?.name ?? '',
-      sentAt: toIso(sentAt),
-      expiresAt: toIso(dueAt),
-    };
+    const pickupMunicipality = map.municipalities.at(trip.pickup)?.name ?? '';
+    return { ...trip, rideId, passengers, pickupMunicipality, expiresAt: toIso(dueAt) };
   }
+
+  const present = (row, request = presentRequest(row)) => ({
+    ...request,
+    pickupDistanceKm: Math.round(row.pickupMetres / 100) / 10,
+    sentAt: toIso(row.sentAt),
+  });
 
   const ownOffer = (query, caller, rideId) =>
     query.where('rideId', '=', rideId).where('driverId', '=', caller.id);
@@ -44,7 +44,7 @@ export function createOffers({ db, map, clock, live }) {
         .where('dueAt', '>', now)
         .orderBy('pickupMetres')
         .execute();
-      return rows.map(present);
+      return rows.map((row) => present(row));
     },
 
     assertSentTo: (caller, rideId) =>
@@ -62,7 +62,9 @@ export function createOffers({ db, map, clock, live }) {
         .where('rideId', '=', rideId)
         .where('offers.driverId', 'in', driverIds)
         .execute();
-      for (const row of rows) live.tell([row.driverId], SERVER_EVENTS.offerNew, present(row));
+      const request = rows[0] && presentRequest(rows[0]);
+      for (const row of rows)
+        live.tell([row.driverId], SERVER_EVENTS.offerNew, present(row, request));
     },
 
     async announceClosed(ride) {

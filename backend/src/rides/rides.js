@@ -43,14 +43,16 @@ export function createRides({ db, clock, quotes, offers, rideViews }) {
   }
 
   async function move(caller, id, to, columns) {
-    const { quote } = await get(caller, id);
+    const { quoteId } = await getOwnRide(db, caller, id);
+    const durationMin =
+      to === 'in_progress' ? (await quotes.getSent(quoteId)).durationMin : undefined;
     const now = clock.now();
     const change = {
       id,
       to,
       by: caller.role,
       now,
-      columns: { ...columns, dueAt: dueAfter(to, now, quote.durationMin) },
+      columns: { ...columns, dueAt: dueAfter(to, now, durationMin) },
     };
     if (await inTransaction((trx) => moveRide(trx, change))) return announce(id);
 

@@ -1,4 +1,3 @@
-import '../../lean-heap.js';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { Tinypool } from 'tinypool';
