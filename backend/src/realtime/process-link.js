@@ -1,8 +1,27 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { createPool } from '../db/postgres.js';
+import { createWriteBatcher } from '../db/write-batcher.js';
 
 // One connection listens and one publishes, which keeps events in order.
 const CONNECTIONS = 2;
+
+const NOTIFY_ALL =
+  'select pg_notify(channel, payload) from unnest($1::text[], $2::text[]) as events (channel, payload)';
+
+/** The adapter would wait for a round trip after each event, which one connection cannot keep up with. */
+function withBatchedNotify(pool) {
+  const notify = createWriteBatcher((events) =>
+    pool.query(NOTIFY_ALL, [
+      events.map(([channel]) => channel),
+      events.map(([, payload]) => payload),
+    ]),
+  );
+  return {
+    connect: () => pool.connect(),
+    query: (text, values) =>
+      text.includes('pg_notify') ? notify(values) : pool.query(text, values),
+  };
+}
 
 /**
  * Socket.IO's PostgreSQL adapter, plus what it does not report: whether it is listening. `onLost` runs when
@@ -25,7 +44,7 @@ export function linkProcesses(databaseUrl, { log, onLost }) {
   );
 
   return {
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(withBatchedNotify(pool), {
       errorHandler: (err) => log.error({ err }, 'An event was not shared'),
     }),
     isListening: () => [...inUse].some(isListener),
