@@ -1,8 +1,9 @@
 import { DURATIONS, MINUTE_MS } from '@taxi-request/common';
 import { v7 as newId } from 'uuid';
-import { toIso, toMinutes } from '../clock.js';
+import { toIso } from '../clock.js';
 import { parseInstant, priceTrip, toLocalTime } from '../fares/index.js';
 import { Refusal } from '../refusal.js';
+import { toKilometres, toMinutes } from '../rounding.js';
 import { fareEnd, resolveEnds } from './trip-ends.js';
 
 const MENTIONED_LEG_METRES = 300;
@@ -49,7 +50,7 @@ export function makeQuote(request, context) {
   const trip = {
     pickup,
     destination,
-    distanceKm: Math.round(route.distanceMetres / 100) / 10,
+    distanceKm: toKilometres(route.distanceMetres),
     durationMin: toMinutes(route.durationSeconds),
   };
   const price = priceOf(trip, { passengers, at }, context);

@@ -1,5 +1,6 @@
 import { DAY_MS, DURATIONS, SERVER_EVENTS, tripSchema } from '@taxi-request/common';
 import { toIso } from '../clock.js';
+import { toKilometres } from '../rounding.js';
 import { findActiveRide, noSuchRide } from './ride-store.js';
 
 const CLOSING_REASONS = { expired: 'expired', cancelled_passenger: 'cancelled' };
@@ -26,7 +27,7 @@ export function createOffers({ db, map, clock, live }) {
 
   const present = (row, request = presentRequest(row)) => ({
     ...request,
-    pickupDistanceKm: Math.round(row.pickupMetres / 100) / 10,
+    pickupDistanceKm: toKilometres(row.pickupMetres),
     sentAt: toIso(row.sentAt),
   });
 

@@ -1,7 +1,8 @@
 import { DURATIONS, SERVER_EVENTS } from '@taxi-request/common';
 import { chatState } from '../chat/chat-state.js';
-import { toIso, toMinutes } from '../clock.js';
+import { toIso } from '../clock.js';
 import { photoUrl } from '../drivers/photos.js';
+import { toMinutes } from '../rounding.js';
 import { getOwnRide, noSuchRide, userColumn } from './ride-store.js';
 
 /** Rides with their quote and both people: all that a view of one needs. */
